@@ -1,0 +1,56 @@
+import type { TextBlock, TextFormat } from './leafletDocument';
+import { mapLeafletText } from './mapLeafletText';
+
+/** One text node or line break, with the format and link that it inherits. */
+export type TextFragment = { text: string; format: TextFormat; url?: string };
+
+// A line break in these positions would split "1 000 mg" or start a line with a colon.
+const NON_BREAKING_SPACE_PATTERN =
+  /[\d<>≤≥] (?=\d|(?:[mµμk]?g|m[lL]|UI|°C|ans?|mois|jours?|heures?)(?![a-zà-ÿ]))|« | (?=[:;?!»%])/g;
+
+const trimFragments = (fragments: TextFragment[]): TextFragment[] => {
+  const trimmedFragments: TextFragment[] = [];
+  for (const fragment of fragments) {
+    const previousText = trimmedFragments.at(-1)?.text;
+    const text =
+      previousText === undefined
+        ? fragment.text.trimStart()
+        : fragment.text.replace(/^ /, /[ \n]$/.test(previousText) ? '' : ' ');
+    if (text !== '') {
+      trimmedFragments.push({ ...fragment, text });
+    }
+  }
+  return trimmedFragments;
+};
+
+/** Returns the block that starts at leaflet offset `start`, or null for blank `fragments`. */
+export const createTextBlock = (
+  fragments: TextFragment[],
+  role: TextBlock['role'],
+  start: number,
+): TextBlock | null => {
+  const trimmedFragments = trimFragments(fragments);
+  const text = trimmedFragments
+    .map(fragment => fragment.text)
+    .join('')
+    .trimEnd()
+    .replace(NON_BREAKING_SPACE_PATTERN, match => match.replace(' ', '\u00a0'));
+  if (text === '') {
+    return null;
+  }
+
+  const end = start + text.length;
+  const runs: TextBlock['runs'] = [];
+  const links: TextBlock['links'] = [];
+  for (const { text: fragmentText, format, url } of trimmedFragments) {
+    const runStart = runs.at(-1)?.end ?? start;
+    const range = { start: runStart, end: Math.min(runStart + fragmentText.length, end) };
+    if (range.start < range.end) {
+      runs.push({ ...range, format });
+      if (url !== undefined) {
+        links.push({ ...range, target: { kind: 'url', url } });
+      }
+    }
+  }
+  return { kind: 'text', role, start, end, text, searchText: mapLeafletText(text), runs, links };
+};
