@@ -1,0 +1,47 @@
+import { isAxiosError } from 'axios';
+
+import { fetchLeaflet, type Leaflet } from '../api/leafletApi';
+import type { AppThunk } from '../store/store';
+import { readCachedLeaflet, writeCachedLeaflet } from './leafletCache';
+
+export type LeafletFailure = 'offline' | 'serverError' | 'noLeaflet';
+
+export type LeafletLoadState =
+  | { status: 'loading' | LeafletFailure }
+  | { status: 'current' | 'refreshing' | 'outdated'; leaflet: Leaflet };
+
+type LoadRequest = {
+  cis: string;
+  /** The leaflet's date in the catalog. */
+  updatedAt: string;
+  onStateChange(state: LeafletLoadState): void;
+};
+
+/** Reports the cached copy first, so that a slow refetch never delays reading. Never rejects. */
+export const loadLeaflet =
+  ({ cis, updatedAt, onStateChange }: LoadRequest): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { services: { fileStore, network }, apiClient }) => {
+    const cachedLeaflet = await readCachedLeaflet(fileStore, cis);
+    if (cachedLeaflet !== null) {
+      const isCurrent = cachedLeaflet.updatedAt >= updatedAt;
+      onStateChange({ status: isCurrent ? 'current' : 'refreshing', leaflet: cachedLeaflet });
+      if (isCurrent) {
+        return;
+      }
+    }
+
+    try {
+      const leaflet = await fetchLeaflet(apiClient, cis);
+      onStateChange({ status: leaflet.updatedAt >= updatedAt ? 'current' : 'outdated', leaflet });
+      // After a failed write, the next view fetches the leaflet again.
+      await writeCachedLeaflet(fileStore, leaflet).catch(() => undefined);
+    } catch (error) {
+      if (cachedLeaflet !== null) {
+        onStateChange({ status: 'outdated', leaflet: cachedLeaflet });
+      } else if (isAxiosError(error) && error.response?.status === 404) {
+        onStateChange({ status: 'noLeaflet' });
+      } else {
+        onStateChange({ status: (await network.isConnected()) ? 'serverError' : 'offline' });
+      }
+    }
+  };
