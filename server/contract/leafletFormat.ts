@@ -16,6 +16,8 @@ export type LeafletSectionKey = (typeof LEAFLET_SECTION_KEYS)[number];
  * - Inline content is always inside `h3`, `h4`, `p`, `li`, `th` or `td`. The last three may
  *   also hold blocks.
  * - `href` is an absolute http(s) URL.
+ * - `s` is text that the original strikes through. It is kept, because it can hold a dose.
+ * - A table with one cell is a framed notice.
  * - An image becomes an empty `<a data-illustration href="…">` to the original leaflet. The app
  *   supplies its label in the interface language.
  */
@@ -34,6 +36,7 @@ export const LEAFLET_TAG_ATTRIBUTES = {
   strong: [],
   em: [],
   u: [],
+  s: [],
   sup: [],
   sub: [],
   br: [],

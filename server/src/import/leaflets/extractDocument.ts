@@ -1,0 +1,40 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { getEncoding } from 'encoding-sniffer';
+import { LeafletRejection } from './LeafletRejection.ts';
+
+const NOTICE_PANEL_PATTERN = /\sid=["']?tabpanel-notice-panel\b/;
+const PANEL_PATTERN = /\sid=["']?tabpanel-[\w-]+-panel\b/;
+const PAGE_TITLE_PATTERN = /<title>[^<]{0,200}Base de Données Publique des Médicaments/i;
+const DATE_CLASS_NAME = 'DateNotif';
+
+const extractBody = (html: string): string => {
+  const startIndex = html.search(/<body[\s>]/i);
+  const endIndex = html.search(/<\/body\s*>/i);
+  if (startIndex === -1) {
+    throw new LeafletRejection('not an HTML document: no <body> tag');
+  }
+  if (endIndex < startIndex) {
+    throw new LeafletRejection('truncated document: no </body> tag');
+  }
+  return html.slice(startIndex, endIndex);
+};
+
+/**
+ * Returns the leaflet's `<body>` markup, or undefined for a medication page without a leaflet.
+ * A page nests the leaflet as a whole document, next to the professional summary (RCP).
+ */
+export const extractDocument = (bytes: Buffer): string | undefined => {
+  // iconv-lite and Node 20 both lose Windows-1252 bytes that are digits in Wingdings (0x81 is ①).
+  const html = new TextDecoder(getEncoding(bytes)).decode(bytes);
+
+  const panelMatch = NOTICE_PANEL_PATTERN.exec(html);
+  if (panelMatch) {
+    const [panel = ''] = html.slice(panelMatch.index + panelMatch[0].length).split(PANEL_PATTERN);
+    if (panel.includes(DATE_CLASS_NAME) || panel.includes('AmmCorpsTexte')) {
+      return extractBody(panel);
+    }
+  }
+  // Called for a page too: the leaflet may be in the part that a truncated page lacks.
+  const body = extractBody(html);
+  return PANEL_PATTERN.test(html) || PAGE_TITLE_PATTERN.test(html) ? undefined : body;
+};
