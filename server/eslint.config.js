@@ -6,6 +6,7 @@ export default defineConfig(
   { ignores: ['dist'] },
   eslint.configs.recommended,
   typescriptEslint.configs.strict,
+  { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
   {
     files: ['contract/**/*.ts'],
     ignores: ['**/*.test.ts'],

@@ -1,0 +1,8 @@
+import type { Migration } from 'kysely';
+
+import * as createCatalogTables from './001_createCatalogTables.ts';
+
+/** Applied in the alphabetical order of their keys. */
+export const migrations: Record<string, Migration> = {
+  '001_createCatalogTables': createCatalogTables,
+};

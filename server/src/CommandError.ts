@@ -1,0 +1,4 @@
+/** A failure that the maintainer can act on. Commands print its message without a stack trace. */
+export class CommandError extends Error {
+  override name = 'CommandError';
+}

@@ -1,0 +1,15 @@
+import initSqlJs from 'sql.js';
+
+import type { CatalogRows } from '../../contract/catalogRows.ts';
+import { writeCatalog } from '../../contract/writeCatalog.ts';
+
+/** Returns the bytes of the SQLite file. Equal rows give equal bytes. */
+export const createCatalogFile = async (rows: CatalogRows): Promise<Uint8Array> => {
+  const database = new (await initSqlJs()).Database();
+  try {
+    writeCatalog(database, rows);
+    return database.export();
+  } finally {
+    database.close();
+  }
+};
