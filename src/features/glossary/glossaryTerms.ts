@@ -23,7 +23,9 @@ const convertRow = (row: GlossaryTermRow): GlossaryTerm => ({
 export const listGlossaryTerms = (database: Database): GlossaryTerm[] =>
   database.selectRows<GlossaryTermRow>('SELECT * FROM glossary_term').map(convertRow);
 
-export const findGlossaryTerm = (database: Database, termId: string): GlossaryTerm | undefined =>
-  database
-    .selectRows<GlossaryTermRow>('SELECT * FROM glossary_term WHERE id = ?', [termId])
-    .map(convertRow)[0];
+export const findGlossaryTerms = (database: Database, termIds: readonly string[]): GlossaryTerm[] =>
+  termIds
+    .flatMap(id =>
+      database.selectRows<GlossaryTermRow>('SELECT * FROM glossary_term WHERE id = ?', [id]),
+    )
+    .map(convertRow);

@@ -1,12 +1,12 @@
+import { bindUnits } from '../medication/bindUnits';
 import type { TextBlock, TextFormat } from './leafletDocument';
 import { mapLeafletText } from './mapLeafletText';
 
 /** One text node or line break, with the format and link that it inherits. */
 export type TextFragment = { text: string; format: TextFormat; url?: string };
 
-// A line break in these positions would split "1 000 mg" or start a line with a colon.
-const NON_BREAKING_SPACE_PATTERN =
-  /[\d<>≤≥] (?=\d|(?:[mµμk]?g|m[lL]|UI|°C|ans?|mois|jours?|heures?)(?![a-zà-ÿ]))|« | (?=[:;?!»%])/g;
+// A line must not start with a colon, or end between a comparison sign and its threshold.
+const NON_BREAKING_SPACE_PATTERN = /[«<>≤≥] | (?=[:;?!»]|°C)/g;
 
 const trimFragments = (fragments: TextFragment[]): TextFragment[] => {
   const trimmedFragments: TextFragment[] = [];
@@ -30,11 +30,10 @@ export const createTextBlock = (
   start: number,
 ): TextBlock | null => {
   const trimmedFragments = trimFragments(fragments);
-  const text = trimmedFragments
-    .map(fragment => fragment.text)
-    .join('')
-    .trimEnd()
-    .replace(NON_BREAKING_SPACE_PATTERN, match => match.replace(' ', '\u00a0'));
+  const sourceText = trimmedFragments.map(fragment => fragment.text).join('');
+  const text = bindUnits(sourceText.trimEnd()).replace(NON_BREAKING_SPACE_PATTERN, match =>
+    match.replace(' ', '\u00a0'),
+  );
   if (text === '') {
     return null;
   }

@@ -7,7 +7,11 @@ import {
 import { searchLeaflet } from './searchLeaflet';
 
 /** `revision` changes with each request to show a hit, also when the hit is the same. */
-export type CurrentHit = TextRange & { index: number; revision: number };
+export type CurrentHit = TextRange & {
+  index: number;
+  sectionKey: DocumentSectionKey;
+  revision: number;
+};
 
 export type ReaderState = {
   document: LeafletDocument;
@@ -24,6 +28,7 @@ export type ReaderState = {
 export type ReaderAction =
   | { type: 'changeQuery'; query: string }
   | { type: 'stepHit'; step: 1 | -1 }
+  | { type: 'revealHit' }
   | { type: 'toggleSection'; key: DocumentSectionKey };
 
 export const createReaderState = (document: LeafletDocument): ReaderState => ({
@@ -48,7 +53,7 @@ const selectHit = (state: ReaderState, index: number): ReaderState => {
   return {
     ...state,
     revision,
-    currentHit: { ...hit, index, revision },
+    currentHit: { ...hit, index, sectionKey: section.key, revision },
     openKeys: openKeys.includes(section.key) ? openKeys : [...openKeys, section.key],
   };
 };
@@ -72,6 +77,11 @@ const stepHit = (state: ReaderState, step: number): ReaderState => {
     : selectHit(state, (currentHit.index + step + hits.length) % hits.length);
 };
 
+const revealHit = (state: ReaderState): ReaderState =>
+  state.currentHit && state.openKeys.includes(state.currentHit.sectionKey)
+    ? selectHit(state, state.currentHit.index)
+    : state;
+
 const toggleSection = (state: ReaderState, key: DocumentSectionKey): ReaderState => {
   const { openKeys, transientKey } = state;
   if (openKeys.includes(key)) {
@@ -92,6 +102,8 @@ export const reduceReaderState = (state: ReaderState, action: ReaderAction): Rea
       return changeQuery(state, action.query);
     case 'stepHit':
       return stepHit(state, action.step);
+    case 'revealHit':
+      return revealHit(state);
     case 'toggleSection':
       return toggleSection(state, action.key);
   }

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLeaflet } from '../../features/leaflet/useLeaflet';
+import { bindUnits } from '../../features/medication/bindUnits';
+import type { ScreenProps } from '../../features/navigation/routes';
+import { useBackAction } from '../../features/navigation/useBackAction';
+import { Screen } from '../../shared/ui/Screen';
+import { ScreenHeader } from '../../shared/ui/ScreenHeader';
+import { LeafletReader } from '../../widgets/leaflet/LeafletReader';
+import { LeafletSkeleton } from '../../widgets/leaflet/LeafletSkeleton';
+import { LeafletUnavailable } from '../../widgets/leaflet/LeafletUnavailable';
+import { OldCopyNotice } from '../../widgets/leaflet/OldCopyNotice';
+import { TextSizeControl } from '../../widgets/leaflet/TextSizeControl';
+
+// The header does not scroll and a name is never cut, so a longer name is left to the opening box.
+const MAXIMUM_HEADER_NAME_LENGTH = 48;
+
+const LeafletPage = ({ cis }: { cis: string }) => {
+  const { t } = useTranslation('leaflet');
+  const { listing, state, retryLoad } = useLeaflet(cis);
+  const title =
+    listing && listing.title.length <= MAXIMUM_HEADER_NAME_LENGTH
+      ? t('titleWithName', { name: bindUnits(listing.title) })
+      : t('title');
+
+  const renderContent = () => {
+    if ('leaflet' in state) {
+      const { status, leaflet } = state;
+      return (
+        <LeafletReader
+          key={leaflet.updatedAt}
+          leaflet={leaflet}
+          notice={
+            status !== 'current' && (
+              <OldCopyNotice status={status} updatedAt={leaflet.updatedAt} onRetry={retryLoad} />
+            )
+          }
+        />
+      );
+    }
+    return state.status === 'loading' ? (
+      <LeafletSkeleton />
+    ) : (
+      <LeafletUnavailable
+        failure={state.status}
+        originalUrl={listing?.originalUrl}
+        onRetry={retryLoad}
+      />
+    );
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={useBackAction()}>
+        {'leaflet' in state && <TextSizeControl />}
+      </ScreenHeader>
+      {renderContent()}
+    </Screen>
+  );
+};
+
+// The key prevents one medication's leaflet from showing under another's name.
+export const LeafletScreen = ({ route: { params } }: ScreenProps<'Leaflet'>) => (
+  <LeafletPage key={params.cis} cis={params.cis} />
+);

@@ -1,0 +1,84 @@
+import Activity from 'lucide-react-native/icons/activity';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Clock from 'lucide-react-native/icons/clock';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Info from 'lucide-react-native/icons/info';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Target from 'lucide-react-native/icons/target';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DocumentSectionKey } from '../../features/leaflet/leafletDocument';
+import { metrics } from '../../shared/theme/metrics';
+import { useTheme } from '../../shared/theme/ThemeContext';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon, type IconGlyph } from '../../shared/ui/Icon';
+import { IconTile } from '../../shared/ui/IconTile';
+import { Touchable } from '../../shared/ui/Touchable';
+import { useReaderContext } from './ReaderContext';
+import { getRoleStyle } from './readingStyles';
+
+export const SECTION_HEADER_HEIGHT = 64;
+
+const SECTION_ICONS: Record<DocumentSectionKey, IconGlyph> = {
+  introduction: Info,
+  uses: Target,
+  precautions: ShieldAlert,
+  dosage: Clock,
+  sideEffects: Activity,
+  storage: Thermometer,
+  composition: FlaskConical,
+};
+
+type Props = { sectionKey: DocumentSectionKey; hitCount: number; isOpen: boolean; onPress(): void };
+
+export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) => {
+  const { t } = useTranslation('leaflet');
+  const { colors } = useTheme();
+  const { fontSize } = useReaderContext();
+  const title = t(`section.${sectionKey}`);
+  return (
+    <Touchable
+      aria-expanded={isOpen}
+      aria-label={
+        hitCount > 0 ? t('search.sectionWithHits', { section: title, count: hitCount }) : title
+      }
+      onPress={onPress}
+      style={styles.header}
+    >
+      <IconTile icon={SECTION_ICONS[sectionKey]} />
+      <AppText font="semiBold" style={[styles.title, getRoleStyle('subheading', fontSize)]}>
+        {title}
+      </AppText>
+      {hitCount > 0 && (
+        <View style={[styles.badge, { backgroundColor: colors.searchHit }]}>
+          <AppText variant="small" font="bold" color="onSearchHit" maxFontSizeMultiplier={1.5}>
+            {hitCount}
+          </AppText>
+        </View>
+      )}
+      <Icon glyph={isOpen ? ChevronUp : ChevronDown} color="textSecondary" size={20} />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SECTION_HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  title: { flex: 1, marginLeft: 2 },
+  badge: {
+    minWidth: 26,
+    alignItems: 'center',
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: metrics.pillRadius,
+  },
+});
