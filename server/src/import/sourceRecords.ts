@@ -78,6 +78,8 @@ export type SafetyNoticeRecord = {
 };
 
 export type SourceDataset<Item> = {
+  /** The dataset's main file, for error messages. */
+  filePath: string;
   publisher: Publisher;
   updatedAt: string;
   /** The publisher's page about the dataset. */

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities';
 import { z } from 'zod';
 import { hasValidCheckDigit } from '../../../contract/checkDigit.ts';
 
@@ -83,3 +84,7 @@ export const parseOptionalDate: (...args: Parameters<typeof parseDate>) => strin
 /** Returns null for any other scheme, because the app hands these links to the operating system. */
 export const parseHttpUrl = (value: string): string | null =>
   /^https?:\/\/[^\s/]\S*$/.test(value) ? value : null;
+
+/** Returns the target of the first link in `html`, if that is an HTTP(S) URL. */
+export const findLinkUrl = (html: string): string | null =>
+  parseHttpUrl(decodeHTMLStrict(/\shref=(['"])(.*?)\1[\s>]/.exec(html)?.[2]?.trim() ?? ''));

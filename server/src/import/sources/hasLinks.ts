@@ -1,16 +1,9 @@
-import { FieldError, parseHttpUrl } from './fields.ts';
+import { parseHttpUrl } from './fields.ts';
 
 type HasLink = { hasCode: string; url: string };
 
-export const parseHasCode = (value: string): string => {
-  if (!/^CT-\d+$/.test(value)) {
-    throw new FieldError('HAS code', value, '"CT-" and digits');
-  }
-  return value;
-};
-
 export const parseHasLinkRow = ([hasCode = '', url = '']: string[]): HasLink | string =>
-  parseHttpUrl(url) === null ? 'not an HTTP(S) URL' : { hasCode: parseHasCode(hasCode), url };
+  parseHttpUrl(url) === null ? 'not an HTTP(S) URL' : { hasCode, url };
 
 /** A few opinions have several pages, and the first that is listed wins. */
 export const indexHasLinks = (links: HasLink[]): Map<string, string> =>

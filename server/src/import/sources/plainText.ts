@@ -9,8 +9,8 @@ const LOST_CHARACTER = /¿|[^\P{Cc}\t\n\r]/gu;
 const LOST_CHARACTER_MARK = '[?]';
 
 // Only known tags are markup: the same texts hold a literal "<", as in "(<65 ans)".
-const LINE_BREAK_TAG = /<\/?(?:br|p)\s*\/?>/gi;
-const INLINE_TAG = /<\/?(?:b|i|u|em|strong|sub)>/gi;
+const LINE_BREAK_TAG = /<\/?(?:br|p|div|ul|ol|li)(?:\s+[\w-]+=[^<>]*|\s*\/?)>/gi;
+const INLINE_TAG = /<\/?(?:a|b|i|u|em|strong|span|sub)(?:\s+[\w-]+=[^<>]*)?>/gi;
 
 // eslint-disable-next-line no-control-regex -- control characters are among those to convert
 const NEEDS_CONVERSION = /[<&¿\x00-\x1f]|""| {2}/;

@@ -18,7 +18,7 @@ const findMisencodedLineNumber = (bytes: Buffer, encoding: SourceEncoding): numb
     .split('\n')
     .findIndex(line => !matchesEncoding(Buffer.from(line, 'latin1'), encoding)) + 1;
 
-/** Decodes a source file, and throws if it is empty, markup, misencoded or cut inside a line. */
+/** Decodes a source file, and throws if it is empty, HTML or in another encoding. */
 export const decodeSourceText = (
   bytes: Buffer,
   filePath: string,
@@ -31,18 +31,10 @@ export const decodeSourceText = (
   if (/^\s*</.test(text)) {
     throw new InputError({ filePath, lineNumber: 1 }, 'the file is an HTML page, not data');
   }
-  // A file that is cut inside a multi-byte character is truncated rather than misencoded.
-  const completeLines = bytes.subarray(0, bytes.lastIndexOf('\n') + 1);
-  if (!matchesEncoding(completeLines, encoding)) {
+  if (!matchesEncoding(bytes, encoding)) {
     throw new InputError(
-      { filePath, lineNumber: findMisencodedLineNumber(completeLines, encoding) },
+      { filePath, lineNumber: findMisencodedLineNumber(bytes, encoding) },
       `wrong encoding: expected ${encoding}; use the file as published, without saving it again`,
-    );
-  }
-  if (!text.endsWith('\n')) {
-    throw new InputError(
-      { filePath, lineNumber: text.split('\n').length },
-      'the file is truncated: its last line does not end with a line feed',
     );
   }
   return text;

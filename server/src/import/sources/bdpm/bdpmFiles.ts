@@ -31,8 +31,16 @@ export function* splitBdpmRows(
   filePath: string,
   columnCount: number,
 ): Generator<NumberedRow<string[]>> {
+  const lines = text.split('\n');
+  // Without quoting, only the final line feed proves that the last field is whole.
+  if (lines.at(-1)?.trim()) {
+    throw new InputError(
+      { filePath, lineNumber: lines.length },
+      'the file is truncated: its last line does not end with a line feed',
+    );
+  }
   let lineNumber = 0;
-  for (const line of text.split('\n')) {
+  for (const line of lines) {
     lineNumber++;
     if (line.trim() === '') {
       continue;

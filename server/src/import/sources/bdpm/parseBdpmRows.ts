@@ -14,6 +14,7 @@ import type {
 import {
   FieldError,
   findCip13SkipReason,
+  findLinkUrl,
   parseCip13,
   parseCip7,
   parseCis,
@@ -24,7 +25,6 @@ import {
   parseOptionalDate,
   parseRequiredText,
 } from '../fields.ts';
-import { parseHasCode } from '../hasLinks.ts';
 import { convertEvaluationText, convertToSingleLine } from '../plainText.ts';
 import { SHORTAGE_STATUSES } from '../valueSets.ts';
 import { BDPM_BASE_URL } from './bdpmFiles.ts';
@@ -58,9 +58,6 @@ const GENERIC_ROLES: Record<string, GenericRecord['role']> = {
 };
 
 const HOMEOPATHIC_PROCEDURE = 'Enreg homéo (Proc. Nat.)';
-
-const NOTICE_LINK =
-  /^<a\s[^>]*\bhref=(?<quote>['"])(?<url>[^>]*?)\k<quote>(?:\s[^>]*)?>(?<title>.+)<\/a>$/;
 
 const getMedicationUrl = (cis: string): string => `${BDPM_BASE_URL}/medicament/${cis}/extrait`;
 
@@ -140,7 +137,7 @@ export const parseEvaluationRow = (
   urlsByHasCode: Map<string, string>,
 ): EvaluationRecord => ({
   cis: parseCis(cis),
-  hasCode: parseHasCode(hasCode),
+  hasCode: parseRequiredText('HAS code', hasCode),
   reason,
   date: parseDate('evaluation date', date, 'YYYYMMDD'),
   smrValue,
@@ -183,15 +180,11 @@ export const parseShortageRow = (row: string[]): ShortageRecord => {
 
 export const parseSafetyNoticeRow = (row: string[]): SafetyNoticeRecord => {
   const [cis = '', startDate = '', endDate = '', link = ''] = row;
-  const { url = '', title } = NOTICE_LINK.exec(link)?.groups ?? {};
-  if (title === undefined) {
-    throw new FieldError('link', link, '<a href="URL">title</a>');
-  }
   return {
     cis: parseCis(cis),
-    title: convertToSingleLine(title),
+    title: parseRequiredText('title', convertToSingleLine(link)),
     startDate: parseDate('start date', startDate, 'YYYY-MM-DD'),
     endDate: parseOptionalDate('end date', endDate, 'YYYY-MM-DD'),
-    sourceUrl: parseHttpUrl(convertToSingleLine(url)) ?? getMedicationUrl(cis),
+    sourceUrl: findLinkUrl(link) ?? getMedicationUrl(cis),
   };
 };

@@ -56,6 +56,7 @@ export const readBdpmRecords = async (directory: SourceDirectory): Promise<Sourc
   ): Promise<SourceDataset<Item>> => {
     const { filePath, text, updatedAt } = await directory.readFile(file);
     return {
+      filePath,
       publisher,
       updatedAt,
       url: `${BDPM_BASE_URL}/telechargement`,
