@@ -4,7 +4,7 @@ import { isStyledThroughout, normalizeRuns, sliceRuns } from './textRuns.ts';
 
 export type TextNode = { tag: 'p' | 'h3' | 'h4'; runs: TextRun[] };
 export type ListNode = { tag: 'ul' | 'ol'; start: number; items: OutlineNode[][] };
-export type CellNode = Omit<TableCell, 'blocks'> & { children: OutlineNode[] };
+export type CellNode = Omit<TableCell, 'blocks' | 'isShaded'> & { children: OutlineNode[] };
 
 /** The structure that Word's flat paragraphs only suggest: headings, nested lists and tables. */
 export type OutlineNode = TextNode | ListNode | { tag: 'table'; rows: CellNode[][] };
@@ -19,6 +19,7 @@ const INDENT_TOLERANCE_POINTS = 8;
 const GENERATED_MARKER_PATTERN = /^(?:[•·o▪■●○◦◆♦❖➢\-‐‑–—−]|([1-9]\d?) ?[.)-]?)$/;
 // A typed dash before a number may be a minus sign, and "1 - 2" is a range.
 const TYPED_MARKER_PATTERN = /^(?:[•·▪■●○◦]\s?|[-‐‑–—]\s?(?=\p{L})|o\s|([1-9]\d?)[.)]\s(?!\d))/u;
+const SECOND_BULLET_PATTERN = /^\s?[•·-]\s(?=\p{L})/u;
 
 const parseListItem = (paragraph: Paragraph): ListItem | undefined => {
   const match =
@@ -28,7 +29,8 @@ const parseListItem = (paragraph: Paragraph): ListItem | undefined => {
     return undefined;
   }
   const number = match[1] === undefined ? undefined : Number(match[1]);
-  const runs = normalizeRuns(sliceRuns(paragraph.runs, match[0].length));
+  const typedBullet = SECOND_BULLET_PATTERN.exec(paragraph.text.slice(match[0].length))?.[0] ?? '';
+  const runs = normalizeRuns(sliceRuns(paragraph.runs, match[0].length + typedBullet.length));
   return number !== undefined && runs.length === 0 ? undefined : { number, runs, paragraph };
 };
 
@@ -48,11 +50,24 @@ const isContinuedBy = ({ lastItem }: OpenList, item: ListItem): boolean =>
   item.number === (lastItem.number === undefined ? undefined : lastItem.number + 1);
 
 const isHeaderRow = (row: TableCell[]): boolean =>
-  row.every(cell =>
-    cell.blocks.every(
-      block => block.kind === 'paragraph' && isStyledThroughout(block.runs, style => style.isBold),
-    ),
+  row.every(
+    cell =>
+      cell.isShaded ||
+      cell.blocks.every(
+        block =>
+          block.kind === 'paragraph' && isStyledThroughout(block.runs, style => style.isBold),
+      ),
   );
+
+/** An empty row under a rowspan stays: removing it would shift the cells below. */
+const removeEmptyRows = (rows: TableCell[][]): TableCell[][] => {
+  let spanEndIndex = 0;
+  return rows.filter((row, index) => {
+    const isSpanned = index < spanEndIndex || row.some(cell => cell.rowspan > 1);
+    spanEndIndex = Math.max(spanEndIndex, ...row.map(cell => index + cell.rowspan));
+    return isSpanned || row.some(cell => cell.blocks.length > 0);
+  });
+};
 
 const buildTable = (table: Table, isInCell: boolean): OutlineNode[] => {
   const cells = table.rows.flat();
@@ -63,15 +78,15 @@ const buildTable = (table: Table, isInCell: boolean): OutlineNode[] => {
     const frame = { children, isHeader: false, colspan: 1, rowspan: 1 };
     return isInCell ? children : [{ tag: 'table', rows: [[frame]] }];
   }
-  // Removing a row under a rowspan would shift the cells below it.
-  const rows = cells.some(cell => cell.rowspan > 1)
-    ? table.rows
-    : table.rows.filter(row => row.some(cell => cell.blocks.length > 0));
-  const hasHeaderRow = rows.length > 1 && cells.length > rows.length && isHeaderRow(rows[0] ?? []);
+  const rows = removeEmptyRows(table.rows);
+  const [firstRow = []] = rows;
+  const headerHeight = Math.max(...firstRow.map(cell => cell.rowspan));
+  const hasHeader =
+    rows.length > headerHeight && cells.length > rows.length && isHeaderRow(firstRow);
   const rowNodes = rows.map((row, rowIndex) =>
     row.map(({ blocks, isHeader, colspan, rowspan }) => ({
       children: buildNodes(blocks, true),
-      isHeader: isHeader || (hasHeaderRow && rowIndex === 0),
+      isHeader: isHeader || (hasHeader && rowIndex < headerHeight),
       colspan,
       rowspan: Math.min(rowspan, rows.length - rowIndex),
     })),

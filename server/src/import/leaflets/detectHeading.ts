@@ -49,7 +49,8 @@ export const detectHeading = ({ text, runs, className }: Paragraph): 'h3' | 'h4'
     return undefined;
   }
   if (TEMPLATE_HEADING_PATTERN.test(foldText(text)) || EXCIPIENT_HEADING_PATTERN.test(text)) {
-    return 'h3';
+    const isMajor = className.includes('titre3') || isStyledThroughout(runs, style => style.isBold);
+    return isMajor ? 'h3' : 'h4';
   }
   if (text.length > MAX_HEADING_LENGTH) {
     return undefined;

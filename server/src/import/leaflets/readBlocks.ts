@@ -78,6 +78,11 @@ const readCellSpan = (cell: SourceElement, name: 'colspan' | 'rowspan'): number 
   return Math.max(span, 1);
 };
 
+const isShaded = (cell: SourceElement): boolean =>
+  !/^(white|transparent|none|#fff(fff)?)$/i.test(
+    parseDeclarations(cell).background ?? getAttribute(cell, 'bgcolor') ?? 'none',
+  );
+
 const getVisibleChildren = (element: SourceElement): SourceElement[] =>
   getChildElements(element).filter(child => !isHidden(child, parseDeclarations(child)));
 
@@ -104,6 +109,7 @@ const readTable = (table: SourceElement, context: Context): Block[] => {
         getVisibleChildren(row).map((cell): TableCell => ({
           blocks: readBlocks([cell], enterElement(row, tableContext)),
           isHeader: cell.tagName === 'th' || rowGroup.tagName === 'thead',
+          isShaded: isShaded(cell),
           colspan: readCellSpan(cell, 'colspan'),
           rowspan: readCellSpan(cell, 'rowspan'),
         })),

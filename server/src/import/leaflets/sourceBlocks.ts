@@ -26,7 +26,13 @@ export type Paragraph = {
   generatedMarker?: string;
 };
 
-export type TableCell = { blocks: Block[]; isHeader: boolean; colspan: number; rowspan: number };
+export type TableCell = {
+  blocks: Block[];
+  isHeader: boolean;
+  isShaded: boolean;
+  colspan: number;
+  rowspan: number;
+};
 
 export type Table = { kind: 'table'; rows: TableCell[][] };
 

@@ -105,7 +105,7 @@ const selectIntroduction = (preamble: Block[]): Block[] => {
       return false;
     }
     const isContentsEntry =
-      isInContents && block.kind === 'paragraph' && /^\d ?\.(?!\d)/.test(block.text);
+      isInContents && block.kind === 'paragraph' && /^(• )?\d ?\.(?!\d)/.test(block.text);
     return !isContentsEntry && !isDateLine(block) && !TEMPLATE_LABEL_PATTERN.test(text);
   });
 };
