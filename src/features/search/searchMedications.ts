@@ -5,9 +5,6 @@ import { findNameMatchIds } from './findNameMatchIds';
 import { findSubstanceMatchIds } from './findSubstanceMatchIds';
 import { interpretQuery } from './searchQuery';
 
-export { findHighlightRanges } from './findHighlightRanges';
-export { isSearchableQuery, MAX_QUERY_LENGTH } from './searchQuery';
-
 export const MAX_RESULT_COUNT = 50;
 
 export type SearchMatch = MedicationSummary;
