@@ -1,6 +1,6 @@
+import { mapSearchText } from '../../../server/contract/normalizeSearchText';
 import { bindUnits } from '../medication/bindUnits';
 import type { TextBlock, TextFormat } from './leafletDocument';
-import { mapLeafletText } from './mapLeafletText';
 
 /** One text node or line break, with the format and link that it inherits. */
 export type TextFragment = { text: string; format: TextFormat; url?: string };
@@ -51,5 +51,5 @@ export const createTextBlock = (
       }
     }
   }
-  return { kind: 'text', role, start, end, text, searchText: mapLeafletText(text), runs, links };
+  return { kind: 'text', role, start, end, text, searchText: mapSearchText(text), runs, links };
 };

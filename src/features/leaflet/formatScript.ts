@@ -17,12 +17,6 @@ const SCRIPTS = {
 
 export type ScriptTag = keyof typeof SCRIPTS;
 
-/** Every character that `formatScript` substitutes. */
-export const SCRIPT_GLYPHS = new Set([
-  ...SCRIPTS.sup.glyphs.values(),
-  ...SCRIPTS.sub.glyphs.values(),
-]);
-
 const ORDINAL_SUFFIX_PATTERN = /^\s*(i?[eè]me|[eè]re?|nde?|e)s?\s*$/i;
 const MARK_PATTERN = /^([\s®™©°*†‡§]|TM|MD)*$/;
 const PUNCTUATION_PATTERN = /[\s,.;:*]/;

@@ -4,7 +4,12 @@ import type { MappedSearchText } from '../../../server/contract/normalizeSearchT
 /** A half-open range of offsets. All blocks of a leaflet share one sequence of offsets. */
 export type TextRange = { start: number; end: number };
 
-export type TextFormat = { isBold: boolean; isItalic: boolean; isUnderlined: boolean };
+export type TextFormat = {
+  isBold: boolean;
+  isItalic: boolean;
+  isUnderlined: boolean;
+  isStruck: boolean;
+};
 
 export type LinkTarget = { kind: 'term'; termId: string } | { kind: 'url'; url: string };
 

@@ -32,6 +32,8 @@ const getInlineContext = ({ name, attribs }: Element, context: Context): Context
       return { ...context, format: { ...context.format, isItalic: true } };
     case 'u':
       return { ...context, format: { ...context.format, isUnderlined: true } };
+    case 's':
+      return { ...context, format: { ...context.format, isStruck: true } };
     case 'sup':
     case 'sub':
       return { ...context, script: name };
@@ -134,6 +136,6 @@ export const parseBlocks = (html: string, start: number): LeafletBlock[] =>
   parseNodes(parseDocument(html).children, {
     cursor: { offset: start },
     role: 'paragraph',
-    format: { isBold: false, isItalic: false, isUnderlined: false },
+    format: { isBold: false, isItalic: false, isUnderlined: false, isStruck: false },
     listDepth: 0,
   });

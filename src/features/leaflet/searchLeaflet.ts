@@ -1,11 +1,11 @@
+import { normalizeSearchText } from '../../../server/contract/normalizeSearchText';
 import { getSourceRange, type LeafletDocument, type TextRange } from './leafletDocument';
-import { mapLeafletText } from './mapLeafletText';
 
 const MINIMUM_QUERY_LENGTH = 2;
 
 /** Returns the disjoint matches of `query` in reading order, or null if `query` is too short. */
 export const searchLeaflet = (document: LeafletDocument, query: string): TextRange[] | null => {
-  const pattern = mapLeafletText(query).text;
+  const pattern = normalizeSearchText(query);
   if (pattern.length < MINIMUM_QUERY_LENGTH) {
     return null;
   }

@@ -28,6 +28,7 @@ export const BlockText = ({ block, hits, currentHit }: Props) => {
       style={[
         { fontFamily: getFontFamily(block.role, format) },
         format.isUnderlined && styles.underlined,
+        format.isStruck && styles.struck,
         hit && {
           color: colors.onSearchHit,
           backgroundColor:
@@ -67,4 +68,5 @@ export const BlockText = ({ block, hits, currentHit }: Props) => {
 
 const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -37,7 +37,8 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
   const scrollViewRef = useRef<ScrollView>(null);
   const gridRef = useRef<View>(null);
   const viewportWidth = width - 2 * BORDER_WIDTH;
-  const fontSize = readerContext.fontSize * TABLE_FONT_RATIO;
+  // A table of one column is a framed warning, which keeps the paragraph size.
+  const fontSize = readerContext.fontSize * (table.columnCount > 1 ? TABLE_FONT_RATIO : 1);
 
   const columnWidths = useMemo(
     () => getColumnWidths(table, { availableWidth: viewportWidth, fontSize: fontSize * fontScale }),

@@ -10,6 +10,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LEAFLET_SECTION_KEYS } from '../../../server/contract/leafletFormat';
 import type { DocumentSectionKey } from '../../features/leaflet/leafletDocument';
 import { metrics } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeContext';
@@ -39,8 +40,12 @@ export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) 
   const { colors } = useTheme();
   const { fontSize } = useReaderContext();
   const title = t(`section.${sectionKey}`);
+  // The official text refers to its sections by number, as in "voir rubrique 4".
+  const sectionNumber = LEAFLET_SECTION_KEYS.findIndex(key => key === sectionKey) + 1;
+  const numberLabel = sectionNumber > 0 ? t('sectionNumber', { number: sectionNumber }) : undefined;
   return (
     <Touchable
+      accessibilityHint={numberLabel}
       aria-expanded={isOpen}
       aria-label={
         hitCount > 0 ? t('search.sectionWithHits', { section: title, count: hitCount }) : title
@@ -49,9 +54,16 @@ export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) 
       style={styles.header}
     >
       <IconTile icon={SECTION_ICONS[sectionKey]} />
-      <AppText font="semiBold" style={[styles.title, getRoleStyle('subheading', fontSize)]}>
-        {title}
-      </AppText>
+      <View style={styles.titles}>
+        {numberLabel !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {numberLabel}
+          </AppText>
+        )}
+        <AppText font="semiBold" style={getRoleStyle('subheading', fontSize)}>
+          {title}
+        </AppText>
+      </View>
       {hitCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.searchHit }]}>
           <AppText variant="small" font="bold" color="onSearchHit" maxFontSizeMultiplier={1.5}>
@@ -71,9 +83,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 16,
-    paddingVertical: 12,
+    paddingVertical: 10,
   },
-  title: { flex: 1, marginLeft: 2 },
+  titles: { flex: 1, marginLeft: 2 },
   badge: {
     minWidth: 26,
     alignItems: 'center',
