@@ -1,25 +1,33 @@
 import { normalizeSearchText } from '../../../contract/normalizeSearchText.ts';
+import { SUBSTANCE_SYNONYMS } from './substanceSynonyms.ts';
 import {
   COUNTER_ION_PATTERN,
   INSEPARABLE_BASE_PATTERN,
   MINERAL_ANION_PATTERN,
-  PLANT_PREPARATION_PATTERN,
+  PREPARATION_PATTERN,
   SALT_PATTERN,
+  SALT_QUALIFIER_PATTERN,
   STATE_PATTERN,
-  SYNONYMS,
 } from './substanceVocabulary.ts';
 
 /** Equal keys mean the same substance. */
 export type Ingredient = { key: string; name: string };
 
 // "metformine (chlorhydrate de)", "arnica, teinture d'" and "folique (acide)".
-const INVERTED_NAME_PATTERN = /^(.+?) ?(?:\(([^()]* d[e']|acide)\)|, ([^(),]* d[e'])(?=$|,))(.*)$/;
-const PREFIX_PATTERN = /^(.+?) (?:de |d')(.+)$/;
-
-const isWordOf = (pattern: RegExp, word: string): boolean =>
-  pattern.test(normalizeSearchText(word));
+const INVERTED_NAME_PATTERN =
+  /^(.+?) ?(?:\(([^()]* d[e']|acide|alcool)\)|, ([^(),]* d[e'])(?=$|,))(.*)$/;
+const PREFIX_PATTERN = /^(.+?) (?:de |des |d'|de l')(.+)$/;
+const SUFFIX_PATTERN = /^(.+?) (?:de |d')?(\S+)$/;
+// "l-lysine" and "acide l-aspartique" are the forms that the plain names designate.
+const AMINO_ACID_PREFIX_PATTERN = /(?<=^|^acide )l-/;
 
 const splitWords = (text: string): string[] => normalizeSearchText(text).split(' ');
+
+const hasOnlyWords = (text: string, patterns: RegExp[]): boolean =>
+  splitWords(text).every(word => patterns.some(pattern => pattern.test(word)));
+
+const hasAnyWord = (text: string, patterns: RegExp[]): boolean =>
+  splitWords(text).some(word => patterns.some(pattern => pattern.test(word)));
 
 const restoreWordOrder = (name: string): string => {
   const [, head, parenthesised, appended, tail] = INVERTED_NAME_PATTERN.exec(name) ?? [];
@@ -28,42 +36,32 @@ const restoreWordOrder = (name: string): string => {
     : restoreWordOrder(`${parenthesised ?? appended} ${head}${tail}`.replace("' ", "'"));
 };
 
-const removeStateWords = (name: string): string =>
+const removeQualifiers = (name: string): string =>
   name
+    .replace(/, forme .*$| pour (?:solution|préparation)s? injectables?$/, '')
+    .replace(/ ?\([^()]*\)/g, group => (hasOnlyWords(group, [PREPARATION_PATTERN]) ? '' : group))
     .split(' ')
-    .filter(word => !isWordOf(STATE_PATTERN, word))
+    .filter(word => !STATE_PATTERN.test(normalizeSearchText(word)))
     .join(' ');
-
-const isSaltPrefix = (prefix: string): boolean => {
-  const [acid = '', ...qualifiers] = splitWords(prefix);
-  return (
-    SALT_PATTERN.test(acid) &&
-    qualifiers.every(word => word === 'acide' || COUNTER_ION_PATTERN.test(word))
-  );
-};
 
 const removePrefixes = (name: string): string => {
   const [, prefix, rest] = PREFIX_PATTERN.exec(name) ?? [];
   if (prefix === undefined || rest === undefined) return name;
-  const isRemovable =
-    splitWords(prefix).every(word => PLANT_PREPARATION_PATTERN.test(word)) ||
-    (isSaltPrefix(prefix) && !splitWords(rest).some(word => INSEPARABLE_BASE_PATTERN.test(word)));
-  return isRemovable ? removePrefixes(rest) : name;
+  const isSeparableSalt =
+    hasOnlyWords(prefix, [SALT_PATTERN, COUNTER_ION_PATTERN, SALT_QUALIFIER_PATTERN]) &&
+    !hasAnyWord(rest, [INSEPARABLE_BASE_PATTERN]);
+  return isSeparableSalt || hasOnlyWords(prefix, [PREPARATION_PATTERN])
+    ? removePrefixes(rest)
+    : name;
 };
 
 const removeSuffixes = (name: string): string => {
-  const [, head, suffix] = /^(.+?) (?:de |d')?(\S+)$/.exec(name) ?? [];
+  const [, head, suffix] = SUFFIX_PATTERN.exec(name) ?? [];
   if (head === undefined || suffix === undefined) return name;
-  const headWords = splitWords(head);
-  const isMineralSalt = headWords.some(word =>
-    [SALT_PATTERN, MINERAL_ANION_PATTERN, INSEPARABLE_BASE_PATTERN].some(pattern =>
-      pattern.test(word),
-    ),
-  );
-  const isCounterIon = splitWords(suffix).every(
-    word => COUNTER_ION_PATTERN.test(word) || SALT_PATTERN.test(word),
-  );
-  return isCounterIon && !isMineralSalt ? removeSuffixes(head) : name;
+  const isSeparableSalt =
+    hasOnlyWords(suffix, [SALT_PATTERN, COUNTER_ION_PATTERN]) &&
+    !hasAnyWord(head, [SALT_PATTERN, MINERAL_ANION_PATTERN, INSEPARABLE_BASE_PATTERN]);
+  return isSeparableSalt ? removeSuffixes(head) : name;
 };
 
 // The sources write "alfa" and "alpha", and "ropinirol" and "ropinirole", for one substance.
@@ -73,7 +71,7 @@ const buildKey = (name: string): string =>
     .replace(/(?<=[a-z]{4})e\b/g, '');
 
 const displayNamesBySynonym = new Map(
-  Object.entries(SYNONYMS).flatMap(([displayName, synonyms]) =>
+  Object.entries(SUBSTANCE_SYNONYMS).flatMap(([displayName, synonyms]) =>
     [displayName, ...synonyms].map(synonym => [buildKey(synonym), displayName] as const),
   ),
 );
@@ -85,7 +83,9 @@ const reduceName = (substanceName: string): string => {
     .replaceAll('’', "'")
     .replace(/\s+/g, ' ')
     .trim();
-  const name = removeSuffixes(removePrefixes(removeStateWords(restoreWordOrder(lowerCaseName))));
+  const name = removeSuffixes(
+    removePrefixes(removeQualifiers(restoreWordOrder(lowerCaseName))),
+  ).replace(AMINO_ACID_PREFIX_PATTERN, '');
   return displayNamesBySynonym.get(buildKey(name)) ?? (name || lowerCaseName);
 };
 
