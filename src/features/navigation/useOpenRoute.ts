@@ -28,7 +28,11 @@ export const useOpenRoute = () => {
         const keptRoutes = isListRoute(target)
           ? routesUpToCaller.filter(route => isListRoute(route) && route.name !== target.name)
           : routesUpToCaller;
-        return CommonActions.reset({ index: keptRoutes.length, routes: [...keptRoutes, target] });
+        return CommonActions.reset({
+          ...state,
+          index: keptRoutes.length,
+          routes: [...keptRoutes, target],
+        });
       }),
     [navigation, callerKey],
   );

@@ -51,6 +51,7 @@ export type CameraViewProps = {
   isTorchOn: boolean;
   /** Called for each frame that holds an EAN-13, DataMatrix or Code 128 symbol. */
   onCodeRead(rawValue: string): void;
+  /** Called each time the sensor starts. */
   onReady(capabilities: { hasTorch: boolean }): void;
   /** The device has no camera, or the camera failed. */
   onUnavailable(): void;
@@ -80,4 +81,6 @@ export type AppServices = {
   network: NetworkService;
   /** Returns the user's language codes, such as "fr", in order of preference. */
   getSystemLanguages(): string[];
+  /** Applies the theme setting to the controls that the system draws, such as the keyboard. */
+  setSystemControlsTheme(theme: 'system' | 'light' | 'dark'): void;
 };

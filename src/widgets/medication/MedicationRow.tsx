@@ -21,7 +21,7 @@ type Props = RowInteractionProps & {
 /** The row of every medication list. Put it in a `ListCell`. */
 export const MedicationRow = ({ medication, note, query, onPress, ...interactionProps }: Props) => {
   const { t } = useTranslation();
-  const { cis, title, formDescription, gradeRange, previousGrade, alerts } = medication;
+  const { cis, name, title, formDescription, gradeRange, previousGrade, alerts } = medication;
   const alertLabels = alerts.map(alert => t(`alert.${alert}`));
   const previousGradeLabel = previousGrade && t('previousGrade', { grade: previousGrade });
   const gradePhrase = useGradePhrase(gradeRange);
@@ -35,10 +35,10 @@ export const MedicationRow = ({ medication, note, query, onPress, ...interaction
       {...interactionProps}
     >
       <AppText variant="label">
-        <HighlightedText text={title} query={query} />
+        <HighlightedText text={title} name={name} query={query} />
       </AppText>
       <AppText variant="small" color="textSecondary">
-        <HighlightedText text={formDescription} query={query} />
+        <HighlightedText text={formDescription} name={name} query={query} />
         {note ? ` · ${note}` : ''}
       </AppText>
       {(alertLabels.length > 0 || previousGradeLabel) && (

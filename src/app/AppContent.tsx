@@ -1,0 +1,32 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useCatalogLifecycle } from '../features/catalog/useCatalogLifecycle';
+import { selectSettings } from '../features/settings/settingsSlice';
+import { useAppSelector } from '../features/store/hooks';
+import { DisclaimerScreen } from '../screens/start/DisclaimerScreen';
+import { useTheme } from '../shared/theme/ThemeContext';
+import { TabNavigator } from './navigation/TabNavigator';
+
+export const AppContent = () => {
+  const { colors, isDark } = useTheme();
+  const isDisclaimerAccepted = useAppSelector(state => selectSettings(state).disclaimerAccepted);
+  useCatalogLifecycle();
+
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  return isDisclaimerAccepted ? (
+    <NavigationContainer theme={navigationTheme}>
+      <TabNavigator />
+    </NavigationContainer>
+  ) : (
+    <DisclaimerScreen />
+  );
+};

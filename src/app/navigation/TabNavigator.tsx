@@ -1,0 +1,36 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import type { TabName, TabParamList } from '../../features/navigation/routes';
+import { useSplitLayout } from '../../features/navigation/useSplitLayout';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const HomeStack = () => <TabStack tabName="HomeTab" />;
+const HistoryStack = () => <TabStack tabName="HistoryTab" />;
+const FavouritesStack = () => <TabStack tabName="FavouritesTab" />;
+
+const renderTabBar = ({ state, navigation }: BottomTabBarProps) => (
+  <TabBar
+    activeTabName={state.routeNames[state.index] as TabName}
+    onSelect={tabName => navigation.navigate(tabName)}
+  />
+);
+
+// On a phone, each tab's first screen draws the bar, so that the bar slides away with that screen.
+const renderNoTabBar = () => null;
+
+export const TabNavigator = () => {
+  const { isSplit, hasRail } = useSplitLayout();
+  return (
+    <Tabs.Navigator
+      tabBar={isSplit ? renderTabBar : renderNoTabBar}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+    >
+      <Tabs.Screen name="HomeTab" component={HomeStack} />
+      <Tabs.Screen name="HistoryTab" component={HistoryStack} />
+      <Tabs.Screen name="FavouritesTab" component={FavouritesStack} />
+    </Tabs.Navigator>
+  );
+};

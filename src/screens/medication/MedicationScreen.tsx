@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCatalogDatabase } from '../../features/catalog/useCatalogDatabase';
+import { findMedicationDetail } from '../../features/medication/medicationDetail';
+import type { ScreenProps } from '../../features/navigation/routes';
+import { useBackAction } from '../../features/navigation/useBackAction';
+import { metrics } from '../../shared/theme/metrics';
+import { BottomActionBar } from '../../shared/ui/BottomActionBar';
+import { PageScrollView } from '../../shared/ui/PageScrollView';
+import { Screen } from '../../shared/ui/Screen';
+import { ScreenHeader } from '../../shared/ui/ScreenHeader';
+import { CatalogInstallCard } from '../../widgets/catalog/CatalogInstallCard';
+import { FavouriteButton } from '../../widgets/favourites/FavouriteButton';
+import { MessageScreen } from '../../widgets/layout/MessageScreen';
+import { LeafletButton } from '../../widgets/medication/LeafletButton';
+import { MedicationCards } from '../../widgets/medication/MedicationCards';
+import { MedicationHeader } from '../../widgets/medication/MedicationHeader';
+import { UnlistedMedication } from '../../widgets/medication/UnlistedMedication';
+
+export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
+  const { cis, scannedCip13 } = route.params;
+  const goBack = useBackAction();
+  const database = useCatalogDatabase();
+  const detail = useMemo(() => database && findMedicationDetail(database, cis), [database, cis]);
+
+  if (database === null) {
+    return (
+      <MessageScreen>
+        <CatalogInstallCard />
+      </MessageScreen>
+    );
+  }
+  if (detail === null) {
+    return <UnlistedMedication cis={cis} />;
+  }
+
+  const favouriteButton = <FavouriteButton cis={cis} />;
+  return (
+    <Screen>
+      {goBack && (
+        <ScreenHeader onBack={goBack}>
+          <View style={styles.spacer} />
+          {favouriteButton}
+        </ScreenHeader>
+      )}
+      <PageScrollView contentContainerStyle={[styles.content, !goBack && styles.withoutHeader]}>
+        <MedicationHeader detail={detail} action={!goBack && favouriteButton} />
+        <MedicationCards detail={detail} scannedCip13={scannedCip13} />
+      </PageScrollView>
+      <BottomActionBar>
+        <LeafletButton detail={detail} />
+      </BottomActionBar>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  spacer: { flex: 1 },
+  // The action bar, not the content, clears the bottom inset.
+  content: { paddingBottom: metrics.cardPadding },
+  withoutHeader: { paddingTop: metrics.pageMargin },
+});

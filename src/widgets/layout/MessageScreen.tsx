@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { useBackAction } from '../../features/navigation/useBackAction';
+import { PageScrollView } from '../../shared/ui/PageScrollView';
+import { Screen } from '../../shared/ui/Screen';
+import { ScreenHeader } from '../../shared/ui/ScreenHeader';
+
+type Props = { title?: string; children: ReactNode };
+
+/** A screen whose usual content is unavailable: a header with Back, above an explanation. */
+export const MessageScreen = ({ title, children }: Props) => (
+  <Screen>
+    <ScreenHeader title={title} onBack={useBackAction()} />
+    <PageScrollView>{children}</PageScrollView>
+  </Screen>
+);

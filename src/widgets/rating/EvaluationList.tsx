@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { EvaluationRow } from '../../../server/contract/catalogRows';
+import { useFormatters } from '../../features/localisation/formatters';
+import { AppText } from '../../shared/ui/AppText';
+import { DividedList } from '../../shared/ui/DividedList';
+import { GradeBadge } from '../../shared/ui/GradeBadge';
+import { OriginalLink } from '../sources/OriginalLink';
+
+type Props = {
+  evaluations: EvaluationRow[];
+  /** The card's own link. Only an evaluation with another source needs a link. */
+  footerUrl: string | undefined;
+};
+
+export const EvaluationList = ({ evaluations, footerUrl }: Props) => {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <DividedList>
+      {evaluations.map(({ grade, smr_value, date, text, source_url }, index) => (
+        <View key={index} style={styles.evaluation}>
+          <View style={styles.header}>
+            {grade && <GradeBadge range={{ best: grade, worst: grade }} size="small" />}
+            <AppText variant="label" isFrench={grade === null}>
+              {grade ? t(`gradeLabel.${grade}`) : smr_value}
+              <AppText variant="small" color="textSecondary">
+                {` · ${formatDate(date)}`}
+              </AppText>
+            </AppText>
+          </View>
+          <AppText isFrench style={styles.text}>
+            {text}
+          </AppText>
+          {source_url !== footerUrl && (
+            <View style={styles.link}>
+              <OriginalLink
+                sourceName={t('evaluatedOn', { date: formatDate(date) })}
+                url={source_url}
+              />
+            </View>
+          )}
+        </View>
+      ))}
+    </DividedList>
+  );
+};
+
+const styles = StyleSheet.create({
+  evaluation: { gap: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { fontSize: 15, lineHeight: 22 },
+  link: { alignItems: 'flex-start', marginVertical: -10 },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MEDICAL_BENEFIT_TERM_ID } from '../../../server/contract/catalogRows';
+import { metrics } from '../../shared/theme/metrics';
+import { AppText } from '../../shared/ui/AppText';
+import { GradeBadge, type GradeRange } from '../../shared/ui/GradeBadge';
+import { Touchable } from '../../shared/ui/Touchable';
+import { GlossarySheet } from '../glossary/GlossarySheet';
+
+type Props = { range: GradeRange | null };
+
+export const RatingHeader = ({ range }: Props) => {
+  const { t } = useTranslation(['medication', 'common']);
+  const [termId, setTermId] = useState<string | null>(null);
+
+  const getLabel = () => {
+    if (range === null) {
+      return t('common:notRated');
+    }
+    return range.best === range.worst ? t(`common:gradeLabel.${range.best}`) : t('rating.byUse');
+  };
+
+  return (
+    <View style={styles.header}>
+      <GradeBadge range={range} size="large" />
+      <View style={styles.labels}>
+        <Touchable
+          accessibilityHint={t('rating.termHint')}
+          onPress={() => setTermId(MEDICAL_BENEFIT_TERM_ID)}
+          style={styles.term}
+        >
+          <AppText variant="small" color="accent" style={styles.termText}>
+            {t('rating.term')}
+          </AppText>
+        </Touchable>
+        <AppText role="heading" variant="title" style={styles.label}>
+          {getLabel()}
+        </AppText>
+      </View>
+      <GlossarySheet termId={termId} onClose={() => setTermId(null)} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
+  // The term's touch target is taller than its text, so the column overlaps the card's padding.
+  labels: { flexGrow: 1, maxWidth: '100%', marginTop: -14 },
+  term: { minHeight: metrics.touchTarget, justifyContent: 'center' },
+  termText: { textDecorationLine: 'underline' },
+  label: { marginTop: -12, pointerEvents: 'none' },
+});

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+
+import { useOpenMedication } from '../../features/navigation/useOpenMedication';
+import { useSelectedCis } from '../../features/navigation/useSelectedCis';
+import { MAX_RESULT_COUNT, type SearchResult } from '../../features/search/searchMedications';
+import { AppText } from '../../shared/ui/AppText';
+import { ListCell } from '../../shared/ui/ListCell';
+import { usePageContentStyle } from '../../shared/ui/usePageContentStyle';
+import { MedicationRow } from '../medication/MedicationRow';
+
+type Props = { result: SearchResult; query: string };
+
+export const SearchResultList = ({ result, query }: Props) => {
+  const { t } = useTranslation('search');
+  const contentStyle = usePageContentStyle();
+  const openMedication = useOpenMedication();
+  const selectedCis = useSelectedCis();
+  const { nameMatches, substanceMatches, isTruncated } = result;
+  const isNameListTruncated = isTruncated && nameMatches.length === MAX_RESULT_COUNT;
+  const sections = [
+    {
+      key: 'name',
+      title: t(isNameListTruncated ? 'firstResults' : 'resultCount', { count: nameMatches.length }),
+      data: nameMatches,
+    },
+    { key: 'substance', title: t('substanceGroup'), data: substanceMatches },
+  ].filter(section => section.data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={medication => medication.cis}
+      contentContainerStyle={contentStyle}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={5}
+      renderSectionHeader={({ section }) => (
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="small"
+          font="semiBold"
+          color="textSecondary"
+          style={[styles.sectionTitle, section !== sections[0] && styles.laterSectionTitle]}
+        >
+          {section.title}
+        </AppText>
+      )}
+      renderItem={({ item, index, section }) => (
+        <ListCell index={index} cellCount={section.data.length}>
+          <MedicationRow
+            medication={item}
+            note={item.holder}
+            query={query}
+            isSelected={item.cis === selectedCis}
+            onPress={openMedication}
+          />
+        </ListCell>
+      )}
+      ListFooterComponent={
+        isTruncated ? (
+          <AppText variant="small" color="textSecondary" isCentered style={styles.footer}>
+            {t('truncated', { count: MAX_RESULT_COUNT })}
+          </AppText>
+        ) : null
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  sectionTitle: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 8 },
+  laterSectionTitle: { paddingTop: 20 },
+  footer: { paddingHorizontal: 20, paddingTop: 16 },
+});
