@@ -16,6 +16,9 @@ export const catalogMetaSchema = z.object({
 export const fetchCatalogMeta = async (apiClient: ApiClient): Promise<CatalogMeta> =>
   catalogMetaSchema.parse((await apiClient.get('/catalog/meta')).data);
 
-/** Pins the version, so that a publication after `meta` was fetched cannot fail the checksum. */
-export const getCatalogDownloadUrl = (apiClient: ApiClient, meta: CatalogMeta): string =>
-  apiClient.getUri({ url: '/catalog/download', params: { version: meta.version } });
+/**
+ * `version` pins the file, so that a publication after `meta` was fetched cannot fail the checksum.
+ * `checksum` only keys HTTP caches, because a restored server can reuse a version number.
+ */
+export const getCatalogDownloadUrl = (apiClient: ApiClient, { version, checksum }: CatalogMeta) =>
+  apiClient.getUri({ url: '/catalog/download', params: { version, checksum } });

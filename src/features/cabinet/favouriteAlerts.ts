@@ -3,33 +3,33 @@ import dayjs from 'dayjs';
 import type { ShortageStatus } from '../../../server/contract/catalogRows';
 import type { Database } from '../../shared/services/AppServices';
 import { type Favourite, selectFavourites, setKnownAlerts } from '../favourites/favouritesSlice';
+import { findMedicationDetail } from '../medication/medicationDetail';
+import type { MedicationAlert } from '../medication/medicationSummary';
 import type { AppThunk } from '../store/store';
 
-export type AlertKind =
-  'withdrawn' | 'suspended' | 'agencyAlert' | 'avoid' | ShortageStatus | 'safetyNotice';
+export type AlertKind = MedicationAlert | ShortageStatus | 'safetyNotice';
 
+/** An `id` holds no wording or link, so an edit of an alert does not announce it again. */
 type Alert = { id: string; kind: AlertKind };
 
 export type FavouriteAlerts = { favourite: Favourite; kinds: AlertKind[] };
 
-// An id holds no wording or link, so an edit of an existing alert does not announce it again.
-const ALERTS_QUERY = `
-  SELECT 1 AS rank, authorisation_status AS id, authorisation_status AS kind FROM medication
-    WHERE cis = ?1 AND authorisation_status IN ('withdrawn', 'suspended')
-  UNION SELECT 2, 'agencyAlert', 'agencyAlert' FROM medication WHERE cis = ?1 AND has_agency_alert
-  UNION SELECT 3, 'avoid', 'avoid' FROM avoid_entry WHERE cis = ?1
-  UNION SELECT 4, status, status FROM shortage WHERE cis = ?1
-  UNION SELECT 5, 'safetyNotice:' || start_date, 'safetyNotice' FROM safety_notice
-    WHERE cis = ?1 AND (end_date IS NULL OR end_date >= ?2)
-  ORDER BY rank, id`;
-
-const listAlerts = (database: Database, cis: string): Alert[] =>
-  database.selectRows<Alert>(ALERTS_QUERY, [cis, dayjs().format('YYYY-MM-DD')]);
+const listAlerts = (database: Database, cis: string): Alert[] => {
+  const detail = findMedicationDetail(database, cis);
+  if (detail === null) {
+    return [];
+  }
+  const kinds = [...detail.summary.alerts, ...detail.shortages.map(({ status }) => status)];
+  const safetyAlerts = detail.safetyNotices
+    .filter(({ end_date }) => end_date === null || !dayjs().isAfter(end_date, 'day'))
+    .map(({ start_date }): Alert => ({ id: `safetyNotice:${start_date}`, kind: 'safetyNotice' }));
+  return [...kinds.map(kind => ({ id: kind, kind })), ...safetyAlerts];
+};
 
 export const listAlertIds = (database: Database, cis: string): string[] =>
   listAlerts(database, cis).map(({ id }) => id);
 
-/** Returns the favourites with alerts that the user has not been told of, in display order. */
+/** Returns the favourites with alerts that the user has not been told of. */
 export const findNewAlerts = (
   database: Database,
   favourites: readonly Favourite[],

@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import type { DocumentFormat } from '../storage/storedDocument';
 
 const CHECK_INTERVAL_HOURS = 24;
-export const OUTDATED_AFTER_DAYS = 30;
+const OUTDATED_AFTER_DAYS = 30;
 
 const installedCatalogSchema = z.object({
   fileName: z.string(),

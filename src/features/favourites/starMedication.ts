@@ -1,18 +1,21 @@
 import dayjs from 'dayjs';
 
 import { listAlertIds } from '../cabinet/favouriteAlerts';
-import { findMedicationLabel } from '../catalog/findMedicationLabel';
+import { findMedicationSummary } from '../medication/medicationSummary';
+import { selectStorageStatus } from '../storage/storageSlice';
 import type { AppThunk } from '../store/store';
 import { addFavourite } from './favouritesSlice';
 
-/** The detail shows the current alerts beside the star, so they count as known. */
+/** Returns whether the change is stored. The detail shows current alerts, so they count as known. */
 export const starMedication =
-  (cis: string): AppThunk =>
-  (dispatch, _getState, { catalogConnection }) => {
+  (cis: string): AppThunk<boolean> =>
+  (dispatch, getState, { catalogConnection }) => {
     const database = catalogConnection.getDatabase();
-    const label = database && findMedicationLabel(database, cis);
-    if (label) {
+    const summary = database && findMedicationSummary(database, cis);
+    if (summary) {
+      const { title: name, formDescription: form } = summary;
       const knownAlertIds = listAlertIds(database, cis);
-      dispatch(addFavourite({ cis, ...label, addedAt: dayjs().toISOString(), knownAlertIds }));
+      dispatch(addFavourite({ cis, name, form, addedAt: dayjs().toISOString(), knownAlertIds }));
     }
+    return !selectStorageStatus(getState()).hasUnsavedChanges;
   };

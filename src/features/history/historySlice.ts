@@ -1,10 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 import * as z from 'zod/mini';
 
 import { createListFormat } from '../storage/storedDocument';
 
 export const MAXIMUM_ENTRY_COUNT = 500;
+const RECENT_ENTRY_COUNT = 5;
 const REPEAT_WINDOW_MINUTES = 10;
 
 const historyEntrySchema = z.object({
@@ -54,3 +55,14 @@ export const historySlice = createSlice({
 export const { addHistoryEntry, deleteHistoryEntry, restoreHistoryEntry, deleteAllHistoryEntries } =
   historySlice.actions;
 export const { selectHistory } = historySlice.selectors;
+
+/** Returns the latest entry of each of the five latest medications. */
+export const selectRecentEntries = createSelector(selectHistory, entries => {
+  const entriesByCis = new Map<string, HistoryEntry>();
+  for (const entry of entries) {
+    if (entriesByCis.size < RECENT_ENTRY_COUNT && !entriesByCis.has(entry.cis)) {
+      entriesByCis.set(entry.cis, entry);
+    }
+  }
+  return [...entriesByCis.values()];
+});

@@ -1,29 +1,13 @@
-import { nanoid } from '@reduxjs/toolkit';
-import dayjs from 'dayjs';
-
-import { findMedicationLabel } from '../catalog/findMedicationLabel';
 import { selectFavourites } from '../favourites/favouritesSlice';
 import { deleteCachedLeaflets } from '../leaflet/leafletCache';
 import type { AppThunk } from '../store/store';
 import {
-  addHistoryEntry,
   deleteAllHistoryEntries,
   deleteHistoryEntry,
   type HistoryEntry,
   type RemovedHistoryEntry,
   selectHistory,
 } from './historySlice';
-
-/** Records nothing for a medication that the catalog does not list. */
-export const recordVisit =
-  ({ cis, via }: Pick<HistoryEntry, 'cis' | 'via'>): AppThunk =>
-  (dispatch, _getState, { catalogConnection }) => {
-    const database = catalogConnection.getDatabase();
-    const label = database && findMedicationLabel(database, cis);
-    if (label) {
-      dispatch(addHistoryEntry({ id: nanoid(), cis, ...label, via, at: dayjs().toISOString() }));
-    }
-  };
 
 /** Returns the payload of the `restoreHistoryEntry` action that undoes the removal. */
 export const removeHistoryEntry =

@@ -1,0 +1,79 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  acknowledgeAlerts,
+  type AlertKind,
+  findNewAlerts,
+} from '../../features/cabinet/favouriteAlerts';
+import { useCatalogDatabase } from '../../features/catalog/useCatalogDatabase';
+import { useFavourites } from '../../features/favourites/useFavourites';
+import { bindUnits } from '../../features/medication/bindUnits';
+import { useOpenMedication } from '../../features/navigation/useOpenMedication';
+import { useAppDispatch } from '../../features/store/hooks';
+import type { Tone } from '../../shared/theme/colors';
+import { Notice } from '../../shared/ui/Notice';
+import { NoticeActions } from '../../shared/ui/NoticeActions';
+import { TextButton } from '../../shared/ui/TextButton';
+
+/** A quarter of all medications have a safety notice, so it must not look like an emergency. */
+const ALERT_TONES: Record<AlertKind, Tone> = {
+  withdrawn: 'danger',
+  suspended: 'danger',
+  agencyAlert: 'danger',
+  avoid: 'danger',
+  outOfStock: 'warning',
+  supplyTension: 'warning',
+  discontinued: 'warning',
+  safetyNotice: 'accent',
+};
+
+/** Shows each alert that an update added to a favourite, until the user opens or closes it. */
+export const NewAlertNotices = () => {
+  const { t } = useTranslation(['favourites', 'common']);
+  const dispatch = useAppDispatch();
+  const openMedication = useOpenMedication();
+  const database = useCatalogDatabase();
+  const favourites = useFavourites();
+  const newAlerts = useMemo(
+    () => (database ? findNewAlerts(database, favourites) : []),
+    [database, favourites],
+  );
+  if (database === null) {
+    return null;
+  }
+
+  return newAlerts.map(({ favourite: { cis, name }, kinds }) => {
+    const tone = ALERT_TONES[kinds[0] ?? 'safetyNotice'];
+    const sentences = kinds.map(kind => t(`newAlert.kind.${kind}`));
+    const closeNotice = () => dispatch(acknowledgeAlerts(database, cis));
+    return (
+      <Notice
+        key={cis}
+        icon={BellRing}
+        tone={tone}
+        title={t(tone === 'danger' ? 'newAlert.title' : 'newAlert.quietTitle', {
+          name: bindUnits(name),
+        })}
+        message={[...sentences, t('common:doNotStopAlone')].join(' ')}
+      >
+        <NoticeActions>
+          <TextButton
+            label={t('newAlert.open')}
+            accessibilityLabel={t('newAlert.openLabel', { name })}
+            onPress={() => {
+              openMedication(cis);
+              closeNotice();
+            }}
+          />
+          <TextButton
+            label={t('common:close')}
+            accessibilityLabel={t('newAlert.closeLabel', { name })}
+            onPress={closeNotice}
+          />
+        </NoticeActions>
+      </Notice>
+    );
+  });
+};
