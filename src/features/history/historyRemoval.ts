@@ -1,5 +1,6 @@
 import { selectFavourites } from '../favourites/favouritesSlice';
 import { deleteCachedLeaflets } from '../leaflet/leafletCache';
+import { selectStorageStatus } from '../storage/storageSlice';
 import type { AppThunk } from '../store/store';
 import {
   deleteAllHistoryEntries,
@@ -19,7 +20,7 @@ export const removeHistoryEntry =
     return { entry, olderEntryCount };
   };
 
-/** Also deletes the other traces of past visits: damaged copies and cached leaflets. */
+/** Also deletes damaged copies and cached leaflets. Rejects when a trace of a visit may remain. */
 export const clearHistory =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { persistence }) => {
@@ -27,4 +28,7 @@ export const clearHistory =
     persistence.history.deleteCopies();
     const keptCisList = selectFavourites(getState()).map(({ cis }) => cis);
     await dispatch(deleteCachedLeaflets({ keptCisList }));
+    if (selectStorageStatus(getState()).hasUnsavedChanges) {
+      throw new Error('The empty history could not be written to the key-value store.');
+    }
   };

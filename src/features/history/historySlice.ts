@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 
 import { createListFormat } from '../storage/storedDocument';
 
-export const MAXIMUM_ENTRY_COUNT = 500;
+const MAXIMUM_ENTRY_COUNT = 500;
 const RECENT_ENTRY_COUNT = 5;
 const REPEAT_WINDOW_MINUTES = 10;
 
