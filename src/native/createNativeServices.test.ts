@@ -1,5 +1,6 @@
 import { open } from '@op-engineering/op-sqlite';
 import NetInfo from '@react-native-community/netinfo';
+import { Appearance } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { VisionCamera } from 'react-native-vision-camera';
 
@@ -36,6 +37,17 @@ it('removes a trailing slash from the API address', () => {
 
 it('lists the language codes in order of preference', () => {
   expect(createServices().getSystemLanguages()).toEqual(['de', 'fr']);
+});
+
+it.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('applies the %s theme as the %s colour scheme', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createServices().setSystemControlsTheme(theme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 it('keeps the key-value store in the directory that backups exclude', () => {

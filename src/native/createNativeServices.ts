@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { getLocales } from 'react-native-localize';
 
 import type { AppServices } from '../shared/services/AppServices';
@@ -15,4 +16,6 @@ export const createNativeServices = ({ apiBaseUrl }: { apiBaseUrl: string }): Ap
   camera: createCameraService(),
   network: createNetworkService(),
   getSystemLanguages: () => getLocales().map(locale => locale.languageCode),
+  setSystemControlsTheme: theme =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
 });
