@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+
+import { Client, escapeIdentifier } from 'pg';
+
+import { databaseUrl, DEFAULT_DATABASE_URL } from './databaseUrl';
+
+const UNKNOWN_DATABASE_CODE = '3D000';
+
+const replaceDatabaseName = (databaseName: string): string => {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+};
+
+const describeConnectionFailure = (error: Error & { code?: string }): string => {
+  const { username, password } = new URL(DEFAULT_DATABASE_URL);
+  return [
+    `Cannot use PostgreSQL at ${new URL(databaseUrl).host}: ${error.message || error.code}`,
+    'Start PostgreSQL, then either set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE',
+    '(USER must be allowed to create databases), or create the development login as a superuser:',
+    `  psql postgres -c "CREATE ROLE ${username} LOGIN CREATEDB PASSWORD '${password}'"`,
+  ].join('\n');
+};
+
+const runStatement = async (connectionString: string, sql: string): Promise<void> => {
+  const client = new Client({ connectionString, connectionTimeoutMillis: 5000 });
+  try {
+    await client.connect();
+    await client.query(sql);
+  } catch (error) {
+    throw new Error(describeConnectionFailure(error as Error), { cause: error });
+  } finally {
+    await client.end();
+  }
+};
+
+const runMaintenanceStatement = (sql: string) => runStatement(replaceDatabaseName('postgres'), sql);
+
+/** Creates the database that `databaseUrl` names, unless it exists. */
+export const ensureDatabase = async (): Promise<void> => {
+  try {
+    await runStatement(databaseUrl, 'SELECT 1');
+  } catch (error) {
+    if ((error as { cause?: { code?: string } }).cause?.code !== UNKNOWN_DATABASE_CODE) {
+      throw error;
+    }
+    const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+    await runMaintenanceStatement(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
+  }
+};
+
+export const createTemporaryDatabase = async () => {
+  const databaseName = `noticlair_temporary_${randomBytes(6).toString('hex')}`;
+  await runMaintenanceStatement(`CREATE DATABASE ${databaseName}`);
+  return {
+    url: replaceDatabaseName(databaseName),
+    dropDatabase: () => runMaintenanceStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`),
+  };
+};

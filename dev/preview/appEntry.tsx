@@ -1,0 +1,8 @@
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../App';
+import { createPreviewServices } from './services/createPreviewServices';
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App services={createPreviewServices()} />,
+);
