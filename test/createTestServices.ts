@@ -52,6 +52,7 @@ export const createTestServices = <Overrides extends Partial<AppServices>>(
     camera: createTestCamera(),
     network: createTestNetwork(),
     getSystemLanguages: () => ['en'],
+    setSystemControlsTheme: jest.fn(),
   };
   return Object.assign(services, overrides);
 };

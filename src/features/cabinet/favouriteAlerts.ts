@@ -1,10 +1,9 @@
-import dayjs from 'dayjs';
-
 import type { ShortageStatus } from '../../../server/contract/catalogRows';
 import type { Database } from '../../shared/services/AppServices';
 import { type Favourite, selectFavourites, setKnownAlerts } from '../favourites/favouritesSlice';
 import { findMedicationDetail } from '../medication/medicationDetail';
 import type { MedicationAlert } from '../medication/medicationSummary';
+import { filterCurrentNotices } from '../medication/officialNotices';
 import type { AppThunk } from '../store/store';
 
 export type AlertKind = MedicationAlert | ShortageStatus | 'safetyNotice';
@@ -20,9 +19,10 @@ const listAlerts = (database: Database, cis: string): Alert[] => {
     return [];
   }
   const kinds = [...detail.summary.alerts, ...detail.shortages.map(({ status }) => status)];
-  const safetyAlerts = detail.safetyNotices
-    .filter(({ end_date }) => end_date === null || !dayjs().isAfter(end_date, 'day'))
-    .map(({ start_date }): Alert => ({ id: `safetyNotice:${start_date}`, kind: 'safetyNotice' }));
+  const safetyAlerts = filterCurrentNotices(detail.safetyNotices).map(({ start_date }): Alert => ({
+    id: `safetyNotice:${start_date}`,
+    kind: 'safetyNotice',
+  }));
   return [...kinds.map(kind => ({ id: kind, kind })), ...safetyAlerts];
 };
 
