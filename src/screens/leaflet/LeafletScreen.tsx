@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLeaflet } from '../../features/leaflet/useLeaflet';
 import { bindUnits } from '../../features/medication/bindUnits';
 import type { ScreenProps } from '../../features/navigation/routes';
 import { useBackAction } from '../../features/navigation/useBackAction';
+import { AppText } from '../../shared/ui/AppText';
 import { Screen } from '../../shared/ui/Screen';
 import { ScreenHeader } from '../../shared/ui/ScreenHeader';
 import { LeafletReader } from '../../widgets/leaflet/LeafletReader';
@@ -12,30 +14,30 @@ import { LeafletUnavailable } from '../../widgets/leaflet/LeafletUnavailable';
 import { OldCopyNotice } from '../../widgets/leaflet/OldCopyNotice';
 import { TextSizeControl } from '../../widgets/leaflet/TextSizeControl';
 
-// The header does not scroll and a name is never cut, so a longer name is left to the opening box.
+// The header does not scroll and a name is never cut, so a longer name scrolls with the page.
 const MAXIMUM_HEADER_NAME_LENGTH = 48;
 
 const LeafletPage = ({ cis }: { cis: string }) => {
   const { t } = useTranslation('leaflet');
   const { listing, state, retryLoad } = useLeaflet(cis);
-  const title =
-    listing && listing.title.length <= MAXIMUM_HEADER_NAME_LENGTH
-      ? t('titleWithName', { name: bindUnits(listing.title) })
-      : t('title');
+  const name = listing && bindUnits(listing.title);
+  const isNameInHeader = name !== undefined && name.length <= MAXIMUM_HEADER_NAME_LENGTH;
+  const title = isNameInHeader ? t('titleWithName', { name }) : t('title');
 
   const renderContent = () => {
     if ('leaflet' in state) {
       const { status, leaflet } = state;
       return (
-        <LeafletReader
-          key={leaflet.updatedAt}
-          leaflet={leaflet}
-          notice={
-            status !== 'current' && (
-              <OldCopyNotice status={status} updatedAt={leaflet.updatedAt} onRetry={retryLoad} />
-            )
-          }
-        />
+        <LeafletReader key={leaflet.updatedAt} leaflet={leaflet}>
+          {!isNameInHeader && (
+            <AppText isFrench variant="label" style={styles.name}>
+              {name}
+            </AppText>
+          )}
+          {status !== 'current' && (
+            <OldCopyNotice status={status} updatedAt={leaflet.updatedAt} onRetry={retryLoad} />
+          )}
+        </LeafletReader>
       );
     }
     return state.status === 'loading' ? (
@@ -63,3 +65,7 @@ const LeafletPage = ({ cis }: { cis: string }) => {
 export const LeafletScreen = ({ route: { params } }: ScreenProps<'Leaflet'>) => (
   <LeafletPage key={params.cis} cis={params.cis} />
 );
+
+const styles = StyleSheet.create({
+  name: { paddingHorizontal: 16, paddingVertical: 4 },
+});

@@ -27,10 +27,10 @@ type Props = {
   /** Parsed when the reader mounts. Change the reader's `key` to show another leaflet. */
   leaflet: Leaflet;
   /** Shown above the sections. */
-  notice: ReactNode;
+  children: ReactNode;
 };
 
-export const LeafletReader = ({ leaflet, notice }: Props) => {
+export const LeafletReader = ({ leaflet, children }: Props) => {
   const glossaryTerms = useGlossaryTerms();
   const [state, dispatch] = useReducer(reduceReaderState, leaflet, initialLeaflet =>
     createReaderState(parseLeaflet(initialLeaflet, glossaryTerms)),
@@ -88,7 +88,7 @@ export const LeafletReader = ({ leaflet, notice }: Props) => {
               onSelectSuggestion={text => dispatch({ type: 'changeQuery', query: text })}
             />
           )}
-          {notice}
+          {children}
           <FrenchTextNotice />
           <ReaderContext value={readerContext}>
             {document.sections.map(section => (
