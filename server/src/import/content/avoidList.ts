@@ -3,8 +3,10 @@ import { getIngredient } from '../substances/ingredientName.ts';
 import { textSchema } from './fieldSchemas.ts';
 import { readYamlFile } from './readYamlFile.ts';
 
-const dateSchema = z.iso.date('expected a date as YYYY-MM-DD');
-const urlSchema = z.url({ protocol: /^https?$/, error: 'expected an http or https URL' });
+const dateSchema = z.string().pipe(z.iso.date('expected a date as YYYY-MM-DD'));
+const urlSchema = z
+  .string()
+  .pipe(z.url({ protocol: /^https?$/, error: 'expected an http or https URL' }));
 
 // The unit is required because YAML reads [2,5 mg] as the two values "2" and "5 mg".
 const strengthSchema = z

@@ -1,10 +1,24 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
-import { type Document, isMap, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
+import {
+  type Document,
+  type ErrorCode,
+  isMap,
+  isNode,
+  isScalar,
+  LineCounter,
+  parseDocument,
+  visit,
+} from 'yaml';
 import type { z } from 'zod';
 import { InputError } from '../InputError.ts';
 
 export const MAX_CONTENT_FILE_BYTES = 2 * 1024 * 1024;
+
+const SYNTAX_HINTS: Partial<Record<ErrorCode, string>> = {
+  BLOCK_AS_IMPLICIT_KEY: '; quote a value that contains ": "',
+  MULTILINE_IMPLICIT_KEY: '; a key needs a colon and an ordinary space, not a no-break space',
+};
 
 const readText = async (filePath: string): Promise<string> => {
   const { size } = await stat(filePath);
@@ -18,7 +32,7 @@ const readText = async (filePath: string): Promise<string> => {
   if (!isUtf8(bytes)) {
     throw new InputError({ filePath }, 'the encoding is not UTF-8; save the file as UTF-8');
   }
-  return new TextDecoder().decode(bytes);
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
 };
 
 /** Returns the offset of the node at `path`, or of its nearest ancestor when it is missing. */
@@ -63,7 +77,11 @@ export const readYamlFile = async <Schema extends z.ZodType>(
     new InputError({ filePath, lineNumber: lineCounter.linePos(offset).line }, cause);
 
   const [syntaxError] = [...document.errors, ...document.warnings];
-  if (syntaxError) throw createError(syntaxError.pos[0], `invalid YAML: ${syntaxError.message}`);
+  if (syntaxError) {
+    const { pos, message, code } = syntaxError;
+    throw createError(pos[0], `invalid YAML: ${message}${SYNTAX_HINTS[code] ?? ''}`);
+  }
+  if (document.contents === null) throw createError(0, 'the file is empty or has only comments');
   visit(document, {
     Alias: (_key, alias) => {
       throw createError(alias.range?.[0] ?? 0, `the alias *${alias.source} is not supported`);
