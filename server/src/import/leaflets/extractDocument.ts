@@ -38,7 +38,12 @@ export const extractDocument = (bytes: Buffer): string | undefined => {
       return extractBody(panel);
     }
   }
-  // Called for a page too: the leaflet may be in the part that a truncated page lacks.
-  const body = extractBody(html);
-  return PANEL_PATTERN.test(html) || PAGE_TITLE_PATTERN.test(html) ? undefined : body;
+  if (!PANEL_PATTERN.test(html) && !PAGE_TITLE_PATTERN.test(html)) {
+    return extractBody(html);
+  }
+  // The leaflet may be in the part that a truncated page lacks.
+  if (html.split(/<html[\s>]/i).length > html.split(/<\/html\s*>/i).length) {
+    throw new LeafletRejection('truncated page: no </html> tag');
+  }
+  return undefined;
 };

@@ -11,7 +11,7 @@ const TAG_NAMES = new Set<string>([
   ...['abbr', 'acronym', 'audio', 'canvas', 'cite', 'del', 'ins', 'map', 'mark', 'q', 'video'],
 ]);
 const VALUED_ATTRIBUTE = String.raw`[a-z][\w:.-]*\s*=\s*(?:"[^"]*"|'[^']*'|[^\s"'<>][^\s<>]*(?![^\s<>]))`;
-const BOOLEAN_ATTRIBUTE = 'nowrap|noshade|hidden|async|defer|autofocus|autoplay|controls|open';
+const BOOLEAN_ATTRIBUTE = String.raw`(?:nowrap|noshade|hidden|async|defer|autofocus|autoplay|controls|open)(?![\w:.-])`;
 const TAG_OR_BRACKET_PATTERN = new RegExp(
   String.raw`<(?![!?](?:--|\[|doctype|xml))` +
     String.raw`(?:/?([a-z][\w:-]*)(?![\w:-])((?:[\s/]*(?:${VALUED_ATTRIBUTE}|${BOOLEAN_ATTRIBUTE})){0,50})[\s/]*>)?`,

@@ -181,7 +181,7 @@ export const readBlocks = (
         pendingRuns.push({ text: `\n${decodeCharacters(boxText)}\n`, style: {} });
       }
     } else if (isMarkerTab(element, declarations)) {
-      generatedMarker ??= joinRuns(pendingRuns).trim() || undefined;
+      generatedMarker ??= joinRuns(pendingRuns).trim();
       pendingRuns.push({ text: ' ', style: context.style });
     } else if (tagName === 'table') {
       endParagraph(parentContext);

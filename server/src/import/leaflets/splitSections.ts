@@ -13,10 +13,10 @@ type SplitLeaflet = {
 /** How each official heading starts, in folded text, in the current and the older templates. */
 const HEADING_PATTERNS: Record<LeafletSectionKey, RegExp> = {
   uses: /^qu ?est ce qu(?!.*contenu de l emballage)/,
-  precautions: /^(quelles sont les )?informations? (necessaires? )?(a connaitre )?avant/,
-  dosage: /^comment (prendre|utiliser|administrer|appliquer|est |.* (administre|utilise)e?s?\b)/,
+  precautions: /^(quel(le)?s? sont )?(les )?informations? .*\bavant\b/,
+  dosage: /^comment (?!.*conserve)/,
   sideEffects: /^(quels sont (les )?)?effets indesirables/,
-  storage: /^comment conserver/,
+  storage: /^comment .*conserve/,
   composition: /^(contenu de l emballage|informations? supplementaires?|autres informations)/,
 };
 
@@ -49,7 +49,8 @@ const matchHeading = (block: Block): LeafletSectionKey | undefined => {
 const findHeadingIndexes = (blocks: Block[]): number[] => {
   const candidates = blocks.flatMap((block, index) => {
     const key = matchHeading(block);
-    return key ? [{ key, index, isStyled: hasSectionStyle(block) }] : [];
+    const isNumbered = key !== undefined && /^\d/.test(getFoldedText(block));
+    return key ? [{ key, index, isNumbered, isStyled: hasSectionStyle(block) }] : [];
   });
   // The table of contents repeats the headings first, in body style and one after another.
   const [first, second] = candidates;
@@ -67,7 +68,9 @@ const findHeadingIndexes = (blocks: Block[]): number[] => {
     const sectionName = `section ${sectionIndex + 1} (${key})`;
     const matches = bodyCandidates.filter(candidate => candidate.key === key);
     const styledMatches = matches.filter(match => match.isStyled);
-    const [heading, ...duplicates] = styledMatches.length > 0 ? styledMatches : matches;
+    const numberedMatches = styledMatches.filter(match => match.isNumbered);
+    const [heading, ...duplicates] =
+      [numberedMatches, styledMatches].find(group => group.length > 0) ?? matches;
     if (!heading) {
       throw new LeafletRejection(`no heading for ${sectionName}`);
     }
