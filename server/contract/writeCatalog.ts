@@ -120,5 +120,6 @@ export const writeCatalog = (database: SqliteWriter, rows: CatalogRows): void =>
     insertRows(database, tableName, tableRows);
   }
   writeSearchIndex(database, sortedRows);
-  database.run('COMMIT');
+  // VACUUM rewrites the index pages without the leftovers of page splits, which compress badly.
+  database.run('COMMIT; VACUUM');
 };

@@ -9,7 +9,7 @@ import { splitMedicationName } from './splitMedicationName.ts';
  * use is a class of restricted prescription; professional or military use alone is not.
  */
 const PRESCRIPTION_CONDITION_PATTERN =
-  /^liste I{1,2}\b|^stupéfiant|^(?:renouvellement de la )?prescription |soumis à prescription|ordonnance sécurisée|usage hospitalier/i;
+  /^liste I{1,2}\b|^stupéfiant|^(?:renouvellement de la )?prescription |^médicament soumis à prescription|ordonnance sécurisée|usage hospitalier/i;
 
 export const toSqlBoolean = (value: boolean): SqlBoolean => (value ? 1 : 0);
 

@@ -5,6 +5,9 @@ const SEPARATOR_PATTERN = /(?:(?<!\d),|,(?!\d))(?![^([]*[)\]])/g;
 const STRENGTH_PATTERN =
   /\d\s*(?:%|(?:[mµμnk]?g|(?:micro|milli|nano)?grammes?|m?U\.?I|U|unités?|millions?|[mµμ]?mol|mEq|[kMG]Bq|IR|ppm)(?!\p{L}))/iu;
 
+/** Official names write the brand, the substances and the maker in capitals. */
+const BRAND_START_PATTERN = /^\p{Lu}{4}/u;
+
 const BRACKETED_TEXT_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
 
 /**
@@ -19,7 +22,9 @@ export const splitMedicationName = (name: string, form: string) => {
     const unbracketedText = STRENGTH_PATTERN.test(title)
       ? formDescription.replace(BRACKETED_TEXT_PATTERN, '')
       : formDescription;
-    if (title !== '' && formDescription !== '' && !STRENGTH_PATTERN.test(unbracketedText)) {
+    const isTitleIncomplete =
+      STRENGTH_PATTERN.test(unbracketedText) || BRAND_START_PATTERN.test(formDescription);
+    if (title !== '' && formDescription !== '' && !isTitleIncomplete) {
       return { title, formDescription };
     }
   }

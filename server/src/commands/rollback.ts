@@ -14,7 +14,11 @@ const parseVersion = (text: string) => {
 const { toVersion } = program
   .name('npm run rollback --')
   .description("Republishes an earlier version's catalog and leaflets under a higher version.")
-  .option('--to-version <number>', 'defaults to the version before the latest', parseVersion)
+  .option(
+    '--to-version <number>',
+    'defaults to the latest version with older content',
+    parseVersion,
+  )
   .parse()
   .opts<{ toVersion?: number }>();
 

@@ -7,6 +7,9 @@ import { InputError } from '../import/InputError.ts';
 
 const ENVIRONMENT_FILE = '.env';
 
+const isSystemError = (error: unknown): error is NodeJS.ErrnoException =>
+  error instanceof Error && 'syscall' in error;
+
 /** Loads `.env`, runs `command`, and prints a stack trace only for a failure that is a bug. */
 export const runCommand = async (command: () => Promise<void>): Promise<void> => {
   if (existsSync(ENVIRONMENT_FILE)) {
@@ -15,7 +18,7 @@ export const runCommand = async (command: () => Promise<void>): Promise<void> =>
   try {
     await command();
   } catch (error) {
-    if (error instanceof CommandError || error instanceof InputError) {
+    if (error instanceof CommandError || error instanceof InputError || isSystemError(error)) {
       console.error(error.message);
     } else if (error instanceof pg.DatabaseError) {
       console.error(`PostgreSQL refused a statement: ${error.message}. ${error.detail ?? ''}`);

@@ -1,3 +1,4 @@
+import type { DatasetCounts } from './describeRowDrops.ts';
 import type { CatalogDiff, Change } from './diffCatalogs.ts';
 import type { ImportResult } from './importCatalog.ts';
 
@@ -31,7 +32,7 @@ const formatRuleReports = ({ ruleReports }: ImportResult, maxLineCount: number) 
   ),
 ];
 
-const formatDatasetCounts = ({ id, importedCount, skippedCounts }: ImportResult['datasets'][0]) => {
+const formatDatasetCounts = ({ id, importedCount, skippedCounts }: DatasetCounts) => {
   const skippedCount = Object.values(skippedCounts).reduce((sum, count) => sum + count, 0);
   return [
     `${id}: ${formatCount(importedCount + skippedCount)} read, ${formatCount(importedCount)} imported, ${formatCount(skippedCount)} skipped`,
@@ -41,21 +42,17 @@ const formatDatasetCounts = ({ id, importedCount, skippedCounts }: ImportResult[
   ];
 };
 
-const formatLeaflets = ({ leafletCount, leafletReport }: ImportResult) => {
-  if (leafletReport === undefined) {
-    return [`leaflets: no leaflets/ directory; ${formatCount(leafletCount)} published ones kept`];
-  }
-  const { skippedCounts, parsedCount, rejections } = leafletReport;
-  return [
-    ...formatDatasetCounts({ id: 'leaflets', importedCount: leafletCount, skippedCounts }),
-    `New or changed leaflet files: ${formatCount(parsedCount)}`,
-    ...formatList(
-      'Rejected leaflets',
-      rejections.map(({ cis, cause }) => `${cis}: ${cause}`),
-      Infinity,
-    ),
-  ];
-};
+const formatLeafletReport = ({ leafletReport }: ImportResult) =>
+  leafletReport === undefined
+    ? ['The source directory has no leaflets/, so the published leaflets are kept.']
+    : [
+        `New or changed leaflet files: ${formatCount(leafletReport.parsedCount)}`,
+        ...formatList(
+          'Rejected leaflets',
+          leafletReport.rejections.map(({ cis, cause }) => `${cis}: ${cause}`),
+          Infinity,
+        ),
+      ];
 
 const formatChange = ({ cis, name, detail }: Change) =>
   `${cis} ${name}${detail === undefined ? '' : `: ${detail}`}`;
@@ -84,7 +81,7 @@ const formatOutcome = ({ version, isChanged, diff, rowDrops }: ImportResult) => 
 export const formatImportResult = (result: ImportResult, { isVerbose = false } = {}): string =>
   [
     formatRuleReports(result, isVerbose ? Infinity : MAX_RULE_MATCH_LINES),
-    [...result.datasets.flatMap(formatDatasetCounts), ...formatLeaflets(result)],
+    [...result.datasets.flatMap(formatDatasetCounts), ...formatLeafletReport(result)],
     ...(result.diff ? [formatDiff(result.diff, isVerbose ? Infinity : MAX_CHANGE_LINES)] : []),
     formatOutcome(result),
   ]

@@ -1,24 +1,17 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
-import type { DatasetId } from '../../contract/catalogRows.ts';
 import { buildCatalogRows } from '../catalog/buildCatalogRows.ts';
 import { dropUnlistedRecords } from '../catalog/dropUnlistedRecords.ts';
 import { listDatasets } from '../catalog/listDatasets.ts';
 import { CommandError } from '../CommandError.ts';
+import { selectSnapshotRows } from '../database/selectSnapshotRows.ts';
 import { selectVersions } from '../database/selectVersions.ts';
 import type { Session } from '../database/withSession.ts';
 import { expandAvoidList } from '../import/content/expandAvoidList.ts';
 import { loadContent } from '../import/content/loadContent.ts';
 import { readSourceRecords } from '../import/sources/readSourceRecords.ts';
+import { collectLeaflets } from './collectLeaflets.ts';
+import { type DatasetCounts, describeRowDrops } from './describeRowDrops.ts';
 import { type CatalogDiff, diffCatalogs } from './diffCatalogs.ts';
-import { describeRowDrops } from './describeRowDrops.ts';
-import {
-  importLeaflets,
-  type LeafletReport,
-  selectLeafletRows,
-  selectRetainedLinks,
-} from './importLeaflets.ts';
+import type { LeafletReport } from './importLeaflets.ts';
 import { publishSnapshot } from './publishSnapshot.ts';
 import { storeSnapshot } from './storeSnapshot.ts';
 import { type PublishOptions, withPublishLock } from './withPublishLock.ts';
@@ -33,103 +26,85 @@ export type ImportResult = {
   /** The version that is served after the import, or that would be after a dry run. */
   version: number;
   isChanged: boolean;
-  datasets: { id: DatasetId; importedCount: number; skippedCounts: Record<string, number> }[];
-  leafletCount: number;
+  datasets: DatasetCounts[];
   /** Absent when the source directory has no `leaflets/`. */
   leafletReport?: LeafletReport;
   ruleReports: { label: string; medicationNames: string[] }[];
-  /** One message for each dataset that lost too many rows. */
+  /** One message for each dataset that lost too many rows. Only a dry run returns any. */
   rowDrops: string[];
   /** Computed in a dry run only. */
   diff?: CatalogDiff;
 };
 
-/** Matches no row, so a first import compares with an empty catalog. */
-const NO_SNAPSHOT_ID = 0;
+const selectComparedRows = async (session: Session, snapshotId: number | undefined) => ({
+  medication: await selectSnapshotRows(session, 'medication', snapshotId),
+  avoid_entry: await selectSnapshotRows(session, 'avoid_entry', snapshotId),
+  shortage: await selectSnapshotRows(session, 'shortage', snapshotId),
+  safety_notice: await selectSnapshotRows(session, 'safety_notice', snapshotId),
+});
 
-const selectComparedRows = async ({ database }: Session, snapshotId: number) => {
-  const isInSnapshot = ['snapshot_id', '=', snapshotId] as const;
+/** The source records do not outlive this call, which lowers the import's peak memory. */
+const buildContent = async (
+  session: Session,
+  { sourceDirectory, sourceDate, onProgress }: ImportOptions,
+  publishedSnapshotId: number | undefined,
+) => {
+  const content = await loadContent({ sourceDirectory });
+  const sources = dropUnlistedRecords(
+    await readSourceRecords({ sourceDirectory, sourceDate, onProgress }),
+  );
+  const avoidList = expandAvoidList(content.avoidList, sources);
+  const leaflets = await collectLeaflets(session, {
+    sourceDirectory,
+    medications: sources.medications.records,
+    publishedSnapshotId,
+    onProgress,
+  });
+
+  onProgress?.('Building the catalog');
+  const { glossaryRows } = content;
+  const sourceCounts = listDatasets(sources).map(({ id, filePath, records, skippedCounts }) => ({
+    id,
+    filePath,
+    importedCount: records.length,
+    skippedCounts,
+  }));
   return {
-    medication: await database
-      .selectFrom('medication')
-      .selectAll()
-      .where(...isInSnapshot)
-      .execute(),
-    avoid_entry: await database
-      .selectFrom('avoid_entry')
-      .selectAll()
-      .where(...isInSnapshot)
-      .execute(),
-    shortage: await database
-      .selectFrom('shortage')
-      .selectAll()
-      .where(...isInSnapshot)
-      .execute(),
-    safety_notice: await database
-      .selectFrom('safety_notice')
-      .selectAll()
-      .where(...isInSnapshot)
-      .execute(),
+    rows: buildCatalogRows({ sources, avoidList, glossaryRows, leafletRows: leaflets.rows }),
+    leafletLinks: leaflets.links,
+    report: {
+      datasets: [...sourceCounts, leaflets.counts],
+      leafletReport: leaflets.report,
+      ruleReports: avoidList.ruleReports,
+    },
   };
 };
 
 /** Reads a source directory and publishes it as a new version, unless its content is unchanged. */
 export const importCatalog = (options: ImportOptions): Promise<ImportResult> =>
   withPublishLock(options, async session => {
-    const { database } = session;
-    const { sourceDirectory, sourceDate, isDryRun, isRowDropAllowed, onProgress } = options;
-    const latest = await selectVersions(database).limit(1).executeTakeFirst();
-    const latestSnapshotId = latest?.snapshot_id ?? NO_SNAPSHOT_ID;
-
-    const content = await loadContent({ sourceDirectory });
-    const sources = dropUnlistedRecords(
-      await readSourceRecords({ sourceDirectory, sourceDate, onProgress }),
+    const { sourceDirectory, isDryRun, isRowDropAllowed, onProgress } = options;
+    const latest = await selectVersions(session.database).limit(1).executeTakeFirst();
+    const { rows, leafletLinks, report } = await buildContent(
+      session,
+      options,
+      latest?.snapshot_id,
     );
-    const avoidList = expandAvoidList(content.avoidList, sources);
 
-    const medications = sources.medications.records;
-    const leafletDirectory = path.join(sourceDirectory, 'leaflets');
-    const leaflets = existsSync(leafletDirectory)
-      ? await importLeaflets(session, leafletDirectory, medications, onProgress)
-      : {
-          links: await selectRetainedLinks(session, latestSnapshotId, medications),
-          report: undefined,
-        };
-
-    onProgress?.('Building the catalog');
-    const rows = buildCatalogRows({
-      sources,
-      avoidList,
-      glossaryRows: content.glossaryRows,
-      leafletRows: await selectLeafletRows(session, leaflets.links),
-    });
-    const publishedDatasets = await database
-      .selectFrom('dataset')
-      .selectAll()
-      .where('snapshot_id', '=', latestSnapshotId)
-      .execute();
-    const rowDrops = isRowDropAllowed ? [] : describeRowDrops(publishedDatasets, rows.dataset);
+    const publishedDatasets = await selectSnapshotRows(session, 'dataset', latest?.snapshot_id);
+    const rowDrops = isRowDropAllowed
+      ? []
+      : describeRowDrops(publishedDatasets, report.datasets, sourceDirectory);
     if (rowDrops.length > 0 && !isDryRun) {
       throw new CommandError(rowDrops.join('\n'));
     }
+    const diff = isDryRun
+      ? diffCatalogs(await selectComparedRows(session, latest?.snapshot_id), rows)
+      : undefined;
 
     onProgress?.('Storing the catalog');
-    const snapshotId = await storeSnapshot(session, rows, leaflets.links);
+    const snapshotId = await storeSnapshot(session, rows, leafletLinks);
     const isChanged = snapshotId !== latest?.snapshot_id;
-    return {
-      diff: isDryRun
-        ? diffCatalogs(await selectComparedRows(session, latestSnapshotId), rows)
-        : undefined,
-      version: isChanged ? await publishSnapshot(session, snapshotId, latest) : latest.version,
-      isChanged,
-      datasets: listDatasets(sources).map(({ id, records, skippedCounts }) => ({
-        id,
-        importedCount: records.length,
-        skippedCounts,
-      })),
-      leafletCount: leaflets.links.length,
-      leafletReport: leaflets.report,
-      ruleReports: avoidList.ruleReports,
-      rowDrops,
-    };
+    const version = isChanged ? await publishSnapshot(session, snapshotId, latest) : latest.version;
+    return { ...report, version, isChanged, rowDrops, diff };
   });

@@ -2,9 +2,6 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { sql } from 'kysely';
-
-import type { LeafletRow } from '../../contract/catalogRows.ts';
 import { UNLISTED_CIS_REASON } from '../catalog/dropUnlistedRecords.ts';
 import type { Tables } from '../database/tables.ts';
 import type { Session } from '../database/withSession.ts';
@@ -137,33 +134,4 @@ export const importLeaflets = async (
     }
   }
   return { links, report };
-};
-
-/** Returns the links of a snapshot whose medications are still listed. */
-export const selectRetainedLinks = async (
-  { database }: Session,
-  snapshotId: number,
-  medications: LeafletSource[],
-): Promise<LeafletLink[]> => {
-  const listedCisCodes = new Set(medications.map(({ cis }) => cis));
-  const links = await database
-    .selectFrom('leaflet')
-    .select(['cis', 'document_hash'])
-    .where('snapshot_id', '=', snapshotId)
-    .orderBy('cis')
-    .execute();
-  return links.filter(({ cis }) => listedCisCodes.has(cis));
-};
-
-export const selectLeafletRows = async (
-  { database }: Session,
-  links: LeafletLink[],
-): Promise<LeafletRow[]> => {
-  const { rows } = await sql<LeafletRow>`
-    SELECT cis, updated_at, source_url, uses_excerpt
-    FROM json_to_recordset(${JSON.stringify(links)}) AS link (cis text, document_hash text)
-    JOIN leaflet_document ON hash = document_hash
-    ORDER BY cis
-  `.execute(database);
-  return rows;
 };

@@ -1,35 +1,42 @@
 import { CommandError } from '../CommandError.ts';
-import { selectVersions } from '../database/selectVersions.ts';
+import { type CatalogVersion, selectVersions } from '../database/selectVersions.ts';
 import { publishSnapshot } from './publishSnapshot.ts';
 import { type PublishOptions, withPublishLock } from './withPublishLock.ts';
 
 type RollbackOptions = PublishOptions & {
-  /** Defaults to the version before the latest. */
+  /** Defaults to the latest version whose content is older than the served content. */
   targetVersion?: number;
 };
 
+const formatVersion = ({ version, published_at }: CatalogVersion) =>
+  `  ${version}, published ${published_at.toISOString()}`;
+
 /** Republishes an earlier version's catalog and leaflets under a higher number, which phones install. */
-export const rollBackCatalog = (options: RollbackOptions) =>
+export const rollBackCatalog = ({ targetVersion, ...options }: RollbackOptions) =>
   withPublishLock(options, async session => {
     const versions = await selectVersions(session.database).execute();
     const [latest] = versions;
-    if (latest === undefined || versions.length === 1) {
-      throw new CommandError('There is no earlier version to roll back to.');
+    if (latest === undefined) {
+      throw new CommandError('No catalog is published.');
     }
-    const targetVersion = options.targetVersion ?? latest.version - 1;
-    const target = versions.find(({ version }) => version === targetVersion);
+    // Comparing snapshots makes a second rollback go further back, instead of undoing the first.
+    const target = versions.find(({ version, snapshot_id }) =>
+      targetVersion === undefined ? snapshot_id < latest.snapshot_id : version === targetVersion,
+    );
     if (target === undefined) {
-      const retainedVersions = versions.map(
-        ({ version, published_at }) => `  ${version}, published ${published_at.toISOString()}`,
-      );
+      const cause =
+        targetVersion === undefined
+          ? 'No version has older content.'
+          : `Version ${targetVersion} does not exist or was pruned.`;
       throw new CommandError(
-        [`Version ${targetVersion} is not retained. These are:`, ...retainedVersions].join('\n'),
+        [`${cause} Retained versions:`, ...versions.map(formatVersion)].join('\n'),
       );
     }
     if (target.snapshot_id === latest.snapshot_id) {
       throw new CommandError(
-        `The content of version ${targetVersion} is already served, as version ${latest.version}.`,
+        `The content of version ${target.version} is already served, as version ${latest.version}.`,
       );
     }
-    return { targetVersion, version: await publishSnapshot(session, target.snapshot_id, latest) };
+    const version = await publishSnapshot(session, target.snapshot_id, latest);
+    return { targetVersion: target.version, version };
   });

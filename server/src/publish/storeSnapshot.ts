@@ -21,7 +21,8 @@ export const storeSnapshot = async (
 ): Promise<number> => {
   const file = await createCatalogFile(rows);
   const checksum = computeHash(file);
-  const contentHash = computeHash(checksum, leafletLinks.map(link => link.document_hash).join());
+  const documentHashes = leafletLinks.map(link => link.document_hash).sort();
+  const contentHash = computeHash(checksum, documentHashes.join());
   const existingSnapshot = await database
     .selectFrom('snapshot')
     .select('id')

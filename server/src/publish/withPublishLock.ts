@@ -6,6 +6,9 @@ import { type Session, withSession } from '../database/withSession.ts';
 /** An arbitrary key. Advisory locks are scoped to one database. */
 const PUBLISH_LOCK_KEY = 7_340_091;
 
+/** Frees the lock of a process that is suspended, or whose machine left the network. */
+const IDLE_TIMEOUT = '15min';
+
 export type PublishOptions = {
   databaseUrl: string;
   /** Rolls the transaction back. */
@@ -25,6 +28,7 @@ export const withPublishLock = <Result>(
     const { database, client } = session;
     await assertMigrated(session);
     await client.query('BEGIN ISOLATION LEVEL READ COMMITTED');
+    await client.query(`SET LOCAL idle_in_transaction_session_timeout = '${IDLE_TIMEOUT}'`);
     const { rows } = await sql<{ is_locked: boolean }>`
       SELECT pg_try_advisory_xact_lock(${PUBLISH_LOCK_KEY}) AS is_locked
     `.execute(database);
