@@ -3,14 +3,10 @@ const transformedPackages = [
   '@react-native',
   '@react-navigation',
   '@gorhom',
-  '@native-html',
-  '@jsamr',
   '@reduxjs',
   'react-redux',
   'react-error-boundary',
   'immer',
-  'stringify-entities',
-  'character-entities',
   'standard-navigation',
 ];
 

@@ -53,6 +53,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
+      checks: { bundlerTimings: false },
       input: ['index.html', 'app.html'].map(page => path.join(import.meta.dirname, page)),
     },
   },

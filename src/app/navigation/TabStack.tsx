@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TabName } from '../../features/navigation/routes';
@@ -22,6 +23,12 @@ const ROOT_SCREENS = {
   FavouritesTab: { name: 'Favourites', component: FavouritesScreen },
 } as const;
 
+const createRootLayout =
+  (tabName: TabName) =>
+  ({ children }: { children: ReactNode }) => (
+    <TabRootLayout tabName={tabName}>{children}</TabRootLayout>
+  );
+
 type Props = { tabName: TabName };
 
 export const TabStack = ({ tabName }: Props) => {
@@ -30,10 +37,7 @@ export const TabStack = ({ tabName }: Props) => {
     <SplitStack.Navigator
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
     >
-      <SplitStack.Screen
-        {...ROOT_SCREENS[tabName]}
-        layout={({ children }) => <TabRootLayout tabName={tabName}>{children}</TabRootLayout>}
-      />
+      <SplitStack.Screen {...ROOT_SCREENS[tabName]} layout={createRootLayout(tabName)} />
       <SplitStack.Screen
         name="Search"
         component={SearchScreen}

@@ -1,10 +1,11 @@
-import type { EvaluationRow, Grade } from '../../../server/contract/catalogRows';
+import { type EvaluationRow, type Grade, GRADES } from '../../../server/contract/catalogRows';
 import type { GradeRange } from '../../shared/ui/GradeBadge';
 
 export type RatingKind = Grade | 'range' | 'noEvaluation' | 'noGrade';
 
 export type RatingDescription = {
   kind: RatingKind;
+  /** From A to D, then the values without a grade. */
   currentEvaluations: EvaluationRow[];
   earlierEvaluations: EvaluationRow[];
   /** Grades that only earlier evaluations gave, each with the last year it was given. */
@@ -12,6 +13,8 @@ export type RatingDescription = {
   /** A low or mixed rating could make a patient stop a treatment. */
   needsCaution: boolean;
 };
+
+const getGradeRank = ({ grade }: EvaluationRow) => (grade ? GRADES.indexOf(grade) : GRADES.length);
 
 const getRatingKind = (range: GradeRange | null, evaluations: EvaluationRow[]): RatingKind => {
   if (range === null) {
@@ -26,7 +29,9 @@ export const describeRating = (
   evaluations: EvaluationRow[],
 ): RatingDescription => {
   const kind = getRatingKind(range, evaluations);
-  const currentEvaluations = evaluations.filter(evaluation => evaluation.is_current);
+  const currentEvaluations = evaluations
+    .filter(evaluation => evaluation.is_current)
+    .sort((first, second) => getGradeRank(first) - getGradeRank(second));
   const earlierEvaluations = evaluations.filter(evaluation => !evaluation.is_current);
 
   const listedGrades = new Set(currentEvaluations.map(evaluation => evaluation.grade));

@@ -5,6 +5,7 @@ import { useCatalogDatabase } from '../../features/catalog/useCatalogDatabase';
 import { findMedicationDetail } from '../../features/medication/medicationDetail';
 import type { ScreenProps } from '../../features/navigation/routes';
 import { useBackAction } from '../../features/navigation/useBackAction';
+import { useRatingPosition } from '../../features/rating/useRatingPosition';
 import { metrics } from '../../shared/theme/metrics';
 import { BottomActionBar } from '../../shared/ui/BottomActionBar';
 import { PageScrollView } from '../../shared/ui/PageScrollView';
@@ -17,12 +18,15 @@ import { LeafletButton } from '../../widgets/medication/LeafletButton';
 import { MedicationCards } from '../../widgets/medication/MedicationCards';
 import { MedicationHeader } from '../../widgets/medication/MedicationHeader';
 import { UnlistedMedication } from '../../widgets/medication/UnlistedMedication';
+import { RatingShortcut } from '../../widgets/rating/RatingShortcut';
 
 export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
   const { cis, scannedCip13 } = route.params;
   const goBack = useBackAction();
   const database = useCatalogDatabase();
   const detail = useMemo(() => database && findMedicationDetail(database, cis), [database, cis]);
+  const { isRatingBelowViewport, scrollViewRef, scrollViewProps, onRatingLayout, scrollToRating } =
+    useRatingPosition();
 
   if (database === null) {
     return (
@@ -40,14 +44,27 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
     <Screen>
       {goBack && (
         <ScreenHeader onBack={goBack}>
-          <View style={styles.spacer} />
+          <View style={styles.fill} />
           {favouriteButton}
         </ScreenHeader>
       )}
-      <PageScrollView contentContainerStyle={[styles.content, !goBack && styles.withoutHeader]}>
-        <MedicationHeader detail={detail} action={!goBack && favouriteButton} />
-        <MedicationCards detail={detail} scannedCip13={scannedCip13} />
-      </PageScrollView>
+      <View style={styles.fill}>
+        <PageScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={[styles.content, !goBack && styles.withoutHeader]}
+          {...scrollViewProps}
+        >
+          <MedicationHeader detail={detail} action={!goBack && favouriteButton} />
+          <MedicationCards
+            detail={detail}
+            scannedCip13={scannedCip13}
+            onRatingLayout={onRatingLayout}
+          />
+        </PageScrollView>
+        {isRatingBelowViewport && (
+          <RatingShortcut range={detail.summary.gradeRange} onPress={scrollToRating} />
+        )}
+      </View>
       <BottomActionBar>
         <LeafletButton detail={detail} />
       </BottomActionBar>
@@ -56,7 +73,7 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
 };
 
 const styles = StyleSheet.create({
-  spacer: { flex: 1 },
+  fill: { flex: 1 },
   // The action bar, not the content, clears the bottom inset.
   content: { paddingBottom: metrics.cardPadding },
   withoutHeader: { paddingTop: metrics.pageMargin },

@@ -11,7 +11,6 @@ const fixedColors = {
   overlayControl: '#FFFFFF2E',
   cameraBackground: '#201F2C',
   cameraMask: '#14131DB8',
-  backdrop: '#08071A',
   star: '#FFB23E',
   searchHit: '#FFE58A',
   currentSearchHit: '#FFB23E',

@@ -8,7 +8,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { fonts } from '../theme/typography';
 import { Icon } from './Icon';
 
-const SIDES = { small: 28, row: 44, large: 72 };
+const SIDES = { small: 28, medium: 36, row: 44, large: 72 };
 
 /** `best` equals `worst` for a single grade. */
 export type GradeRange = { best: Grade; worst: Grade };

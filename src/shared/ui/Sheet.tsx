@@ -64,6 +64,18 @@ export const Sheet = ({ isOpen, onClose, title, caption, icon, tone, children }:
   const { t } = useTranslation();
   const insets = useWindowInsets();
   const { width } = useWindowDimensions();
+  const heading = (
+    <View>
+      {caption !== undefined && (
+        <AppText variant="small" color="textSecondary">
+          {caption}
+        </AppText>
+      )}
+      <AppText role="heading" variant={icon ? 'heading' : 'title'}>
+        {title}
+      </AppText>
+    </View>
+  );
   return (
     <Modal
       visible={isOpen}
@@ -91,16 +103,8 @@ export const Sheet = ({ isOpen, onClose, title, caption, icon, tone, children }:
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: insets.bottom + metrics.cardPadding }]}>
               <View style={styles.header}>
-                {icon && <IconTile icon={icon} tone={tone} />}
                 <View style={styles.titles}>
-                  {caption !== undefined && (
-                    <AppText variant="small" color="textSecondary">
-                      {caption}
-                    </AppText>
-                  )}
-                  <AppText role="heading" variant={icon ? 'heading' : 'title'}>
-                    {title}
-                  </AppText>
+                  {icon ? <IconTile icon={icon} tone={tone} size="row" /> : heading}
                 </View>
                 <IconButton
                   icon={X}
@@ -109,6 +113,7 @@ export const Sheet = ({ isOpen, onClose, title, caption, icon, tone, children }:
                   onPress={onClose}
                 />
               </View>
+              {icon && heading}
               {children}
             </View>
           </BottomSheetScrollView>

@@ -1,3 +1,5 @@
+import type { ViewProps } from 'react-native';
+
 import type { MedicationDetail } from '../../features/medication/medicationDetail';
 import { groupShortages } from '../../features/medication/officialNotices';
 import { AuthorisationBanner } from '../alerts/AuthorisationBanner';
@@ -12,16 +14,20 @@ import { RecordCard } from './RecordCard';
 import { SubstancesCard } from './SubstancesCard';
 import { UsesCard } from './UsesCard';
 
-type Props = { detail: MedicationDetail; scannedCip13: string | undefined };
+type Props = {
+  detail: MedicationDetail;
+  scannedCip13: string | undefined;
+  onRatingLayout: ViewProps['onLayout'];
+};
 
 /** The blocks of the detail, from the most to the least urgent. */
-export const MedicationCards = ({ detail, scannedCip13 }: Props) => {
+export const MedicationCards = ({ detail, scannedCip13, onRatingLayout }: Props) => {
   const authorisationAlert = detail.summary.alerts.find(alert => alert !== 'avoid');
   return (
     <>
       {authorisationAlert && <AuthorisationBanner alert={authorisationAlert} detail={detail} />}
       {detail.avoidEntry && <AvoidBanner entry={detail.avoidEntry} />}
-      <RatingCard detail={detail} />
+      <RatingCard detail={detail} onLayout={onRatingLayout} />
       {groupShortages(detail.shortages, detail.presentations).map((group, index) => (
         <ShortageNotice key={index} group={group} />
       ))}

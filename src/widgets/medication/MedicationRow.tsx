@@ -11,21 +11,38 @@ import { MedicationRowLayout, type RowInteractionProps } from './MedicationRowLa
 
 type Props = RowInteractionProps & {
   medication: MedicationSummary;
-  /** Follows the form in the subtitle: the holder, or the time of a visit. */
+  /** Follows the form in the subtitle, such as the time of a visit. */
   note?: string;
+  showsHolder?: boolean;
   /** The search query to highlight. */
   query?: string;
   onPress(cis: string): void;
 };
 
 /** The row of every medication list. Put it in a `ListCell`. */
-export const MedicationRow = ({ medication, note, query, onPress, ...interactionProps }: Props) => {
+export const MedicationRow = ({
+  medication,
+  note,
+  showsHolder,
+  query,
+  onPress,
+  ...interactionProps
+}: Props) => {
   const { t } = useTranslation();
   const { cis, name, title, formDescription, gradeRange, previousGrade, alerts } = medication;
   const alertLabels = alerts.map(alert => t(`alert.${alert}`));
   const previousGradeLabel = previousGrade && t('previousGrade', { grade: previousGrade });
+  const holder = showsHolder ? medication.holder : '';
   const gradePhrase = useGradePhrase(gradeRange);
-  const phrases = [title, formDescription, ...alertLabels, gradePhrase, previousGradeLabel, note];
+  const phrases = [
+    title,
+    formDescription,
+    ...alertLabels,
+    gradePhrase,
+    previousGradeLabel,
+    holder,
+    note,
+  ];
 
   return (
     <MedicationRowLayout
@@ -41,6 +58,11 @@ export const MedicationRow = ({ medication, note, query, onPress, ...interaction
         <HighlightedText text={formDescription} name={name} query={query} />
         {note ? ` · ${note}` : ''}
       </AppText>
+      {holder !== '' && (
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {holder}
+        </AppText>
+      )}
       {(alertLabels.length > 0 || previousGradeLabel) && (
         <ChipGroup>
           {alertLabels.map(label => (

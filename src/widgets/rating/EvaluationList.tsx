@@ -6,6 +6,7 @@ import { useFormatters } from '../../features/localisation/formatters';
 import { AppText } from '../../shared/ui/AppText';
 import { DividedList } from '../../shared/ui/DividedList';
 import { GradeBadge } from '../../shared/ui/GradeBadge';
+import { OfficialText } from '../sources/OfficialText';
 import { OriginalLink } from '../sources/OriginalLink';
 
 type Props = {
@@ -30,9 +31,7 @@ export const EvaluationList = ({ evaluations, footerUrl }: Props) => {
               </AppText>
             </AppText>
           </View>
-          <AppText isFrench style={styles.text}>
-            {text}
-          </AppText>
+          <OfficialText text={text} />
           {source_url !== footerUrl && (
             <View style={styles.link}>
               <OriginalLink
@@ -50,6 +49,5 @@ export const EvaluationList = ({ evaluations, footerUrl }: Props) => {
 const styles = StyleSheet.create({
   evaluation: { gap: 6 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  text: { fontSize: 15, lineHeight: 22 },
   link: { alignItems: 'flex-start', marginVertical: -10 },
 });

@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 
 import type { MedicationDetail } from '../../features/medication/medicationDetail';
 import { describeRating } from '../../features/rating/describeRating';
@@ -15,31 +16,37 @@ import { GradeScale } from './GradeScale';
 import { RatingHeader } from './RatingHeader';
 import { ReferenceLinks } from './ReferenceLinks';
 
-type Props = { detail: MedicationDetail };
+type Props = { detail: MedicationDetail; onLayout: ViewProps['onLayout'] };
 
-export const RatingCard = ({ detail }: Props) => {
+export const RatingCard = ({ detail, onLayout }: Props) => {
   const { t } = useTranslation(['medication', 'common']);
   const { gradeRange, alerts } = detail.summary;
   const { kind, currentEvaluations, earlierEvaluations, earlierGrades, needsCaution } =
     describeRating(gradeRange, detail.evaluations);
-  const [latestEvaluation] = currentEvaluations;
+  const [latestEvaluation] = detail.evaluations;
   const footerUrl = latestEvaluation?.source_url;
-  const currentList = <EvaluationList evaluations={currentEvaluations} footerUrl={footerUrl} />;
+  const isPartlyInsufficient = kind === 'range' && gradeRange?.worst === 'D';
+  const currentList = (
+    <>
+      <EvaluationList evaluations={currentEvaluations} footerUrl={footerUrl} />
+      {gradeRange && (
+        <AppText variant="caption" color="textSecondary">
+          {isPartlyInsufficient && `${t('rating.insufficientMeaning')} `}
+          {t('rating.shorthand')}
+        </AppText>
+      )}
+    </>
+  );
   const earlierGradeLabels = earlierGrades.map(({ grade, year }) =>
     t('rating.earlierGrade', { grade, year, label: t(`common:gradeLabel.${grade}`) }),
   );
 
   return (
-    <Card testID="rating-card">
+    <Card testID="rating-card" onLayout={onLayout}>
       <RatingHeader range={gradeRange} />
       {gradeRange && <GradeScale activeGrades={currentEvaluations.map(({ grade }) => grade)} />}
       <AppText>{t(`rating.meaning.${kind}`)}</AppText>
       {(needsCaution || kind === 'noGrade') && currentList}
-      {kind === 'range' && gradeRange?.worst === 'D' && (
-        <AppText variant="small" color="textSecondary">
-          {t('rating.insufficientMeaning')}
-        </AppText>
-      )}
       {earlierGradeLabels.length > 0 && (
         <Notice
           icon={History}
@@ -51,11 +58,6 @@ export const RatingCard = ({ detail }: Props) => {
         />
       )}
       {needsCaution && alerts.length === 0 && <DoNotStopAdvice />}
-      {gradeRange && (
-        <AppText variant="caption" color="textSecondary">
-          {t('rating.shorthand')}
-        </AppText>
-      )}
       {(kind === 'A' || kind === 'B') && (
         <Disclosure label={t('rating.officialText')}>{currentList}</Disclosure>
       )}

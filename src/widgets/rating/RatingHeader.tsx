@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MEDICAL_BENEFIT_TERM_ID } from '../../../server/contract/catalogRows';
+import { useRatingLabel } from '../../features/rating/useRatingLabel';
 import { metrics } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { GradeBadge, type GradeRange } from '../../shared/ui/GradeBadge';
@@ -12,15 +13,9 @@ import { GlossarySheet } from '../glossary/GlossarySheet';
 type Props = { range: GradeRange | null };
 
 export const RatingHeader = ({ range }: Props) => {
-  const { t } = useTranslation(['medication', 'common']);
+  const { t } = useTranslation('medication');
   const [termId, setTermId] = useState<string | null>(null);
-
-  const getLabel = () => {
-    if (range === null) {
-      return t('common:notRated');
-    }
-    return range.best === range.worst ? t(`common:gradeLabel.${range.best}`) : t('rating.byUse');
-  };
+  const label = useRatingLabel(range);
 
   return (
     <View style={styles.header}>
@@ -36,7 +31,7 @@ export const RatingHeader = ({ range }: Props) => {
           </AppText>
         </Touchable>
         <AppText role="heading" variant="title" style={styles.label}>
-          {getLabel()}
+          {label}
         </AppText>
       </View>
       <GlossarySheet termId={termId} onClose={() => setTermId(null)} />

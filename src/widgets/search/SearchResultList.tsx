@@ -52,7 +52,7 @@ export const SearchResultList = ({ result, query }: Props) => {
         <ListCell index={index} cellCount={section.data.length}>
           <MedicationRow
             medication={item}
-            note={item.holder}
+            showsHolder
             query={query}
             isSelected={item.cis === selectedCis}
             onPress={openMedication}
