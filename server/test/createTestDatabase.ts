@@ -20,7 +20,12 @@ export const createTestDatabase = async ({ isMigrated = true } = {}) => {
   return {
     databaseUrl: url.href,
     dropDatabase: async () => {
-      await runStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`);
+      // WITH (FORCE) would fail on an autovacuum worker, which only a superuser may terminate.
+      await runStatement(`
+        SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = '${databaseName}' AND usename = current_user AND backend_type = 'client backend'
+      `);
+      await runStatement(`DROP DATABASE ${databaseName}`);
     },
   };
 };
