@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { InvalidArgumentError, program } from 'commander';
 import { z } from 'zod';
 
@@ -7,10 +5,8 @@ import { MAX_ROW_DROP_PERCENT } from '../publish/describeRowDrops.ts';
 import { formatImportResult } from '../publish/formatImportResult.ts';
 import { importCatalog } from '../publish/importCatalog.ts';
 import { databaseSettingsSchema, parseSettings } from '../settings.ts';
+import { resolveCallerPath } from './resolveCallerPath.ts';
 import { runCommand } from './runCommand.ts';
-
-// npm runs a script in the package's directory and records the caller's in INIT_CWD.
-const resolveCallerPath = (text: string) => path.resolve(process.env.INIT_CWD ?? '', text);
 
 const parseDate = (text: string) => {
   if (!z.iso.date().safeParse(text).success) {
