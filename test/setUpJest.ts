@@ -1,6 +1,13 @@
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// Screens wait for real requests on loopback, which a loaded machine delays.
+configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields first, which lets timers update a finished test's screen.
+afterEach(cleanupAsync);
 
 jest.mock(
   'react-native-safe-area-context',

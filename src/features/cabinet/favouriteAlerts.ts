@@ -6,13 +6,30 @@ import type { MedicationAlert } from '../medication/medicationSummary';
 import { filterCurrentNotices } from '../medication/officialNotices';
 import type { AppThunk } from '../store/store';
 
-export type AlertKind = MedicationAlert | ShortageStatus | 'safetyNotice';
+type AlertKind = MedicationAlert | ShortageStatus | 'safetyNotice';
+
+const SEVERITIES = ['serious', 'supply', 'information'] as const;
+
+export type AlertSeverity = (typeof SEVERITIES)[number];
+
+/** A quarter of all medications have a safety notice, so it must not look like an emergency. */
+const SEVERITY_BY_KIND: Record<AlertKind, AlertSeverity> = {
+  withdrawn: 'serious',
+  suspended: 'serious',
+  agencyAlert: 'serious',
+  avoid: 'serious',
+  outOfStock: 'supply',
+  supplyTension: 'supply',
+  discontinued: 'supply',
+  safetyNotice: 'information',
+};
 
 /** An `id` holds no wording or link, so an edit of an alert does not announce it again. */
 type Alert = { id: string; kind: AlertKind };
 
-export type FavouriteAlerts = { favourite: Favourite; kinds: AlertKind[] };
+type FavouriteAlerts = { favourite: Favourite; kinds: AlertKind[]; severity: AlertSeverity };
 
+/** Returns the current alerts, the most serious first. */
 const listAlerts = (database: Database, cis: string): Alert[] => {
   const detail = findMedicationDetail(database, cis);
   if (detail === null) {
@@ -29,17 +46,22 @@ const listAlerts = (database: Database, cis: string): Alert[] => {
 export const listAlertIds = (database: Database, cis: string): string[] =>
   listAlerts(database, cis).map(({ id }) => id);
 
-/** Returns the favourites with alerts that the user has not been told of. */
+/** Returns the favourites with alerts that the user has not been told of, by severity. */
 export const findNewAlerts = (
   database: Database,
   favourites: readonly Favourite[],
 ): FavouriteAlerts[] =>
-  favourites.flatMap(favourite => {
-    const kinds = listAlerts(database, favourite.cis)
-      .filter(({ id }) => !favourite.knownAlertIds.includes(id))
-      .map(({ kind }) => kind);
-    return kinds.length > 0 ? { favourite, kinds: [...new Set(kinds)] } : [];
-  });
+  favourites
+    .flatMap(favourite => {
+      const kinds = listAlerts(database, favourite.cis)
+        .filter(({ id }) => !favourite.knownAlertIds.includes(id))
+        .map(({ kind }) => kind);
+      const [firstKind] = kinds;
+      return firstKind
+        ? { favourite, kinds: [...new Set(kinds)], severity: SEVERITY_BY_KIND[firstKind] }
+        : [];
+    })
+    .sort((a, b) => SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity));
 
 export const acknowledgeAlerts = (database: Database, cis: string) =>
   setKnownAlerts({ cis, alertIds: listAlertIds(database, cis) });

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useTheme } from '../theme/ThemeContext';
 import { Icon, type IconGlyph } from './Icon';
@@ -8,6 +9,19 @@ import { Icon, type IconGlyph } from './Icon';
 const REMOVAL_THRESHOLD = 96;
 /** Critically damped, so that the row leaves or returns in about 200 ms. */
 const SPRING = { mass: 1, stiffness: 1600, damping: 80, energyThreshold: 1e-4 };
+
+type PanelProps = { icon: IconGlyph; translation: SharedValue<number> };
+
+const RemovalPanel = ({ icon, translation }: PanelProps) => {
+  const { colors } = useTheme();
+  // At rest, the panel would tint the anti-aliased corners of the card above it.
+  const visibility = useAnimatedStyle(() => ({ opacity: translation.get() < 0 ? 1 : 0 }));
+  return (
+    <Animated.View style={[styles.panel, { backgroundColor: colors.destructive }, visibility]}>
+      <Icon glyph={icon} color="onDestructive" />
+    </Animated.View>
+  );
+};
 
 type RowProps = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   onPress(): void;
@@ -25,14 +39,11 @@ type Props = {
 
 /** A row that a swipe to the left removes. The caller offers Undo. */
 export const SwipeableRow = ({ removeIcon, removeLabel, onRemove, onPress, children }: Props) => {
-  const { colors } = useTheme();
   // A drag with a mouse or a trackpad also ends in a press.
   const isDisplaced = useRef(false);
 
-  const renderRemovalPanel = () => (
-    <View style={[styles.panel, { backgroundColor: colors.destructive }]}>
-      <Icon glyph={removeIcon} color="onDestructive" />
-    </View>
+  const renderRemovalPanel = (_progress: unknown, translation: SharedValue<number>) => (
+    <RemovalPanel icon={removeIcon} translation={translation} />
   );
 
   return (

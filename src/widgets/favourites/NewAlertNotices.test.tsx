@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFavourite } from '../../../test/createStoredItems';
-import { createAvoidEntryRow } from '../../../test/createTestCatalog';
+import {
+  createAvoidEntryRow,
+  createMedicationRow,
+  TEST_CIS,
+} from '../../../test/createTestCatalog';
 import { renderApp } from '../../../test/renderApp';
 
-const TITLE = 'New alert on your favourite CALMOREX 500 mg';
+const TITLE = 'New alert on a favourite: CALMOREX 500 mg';
 
 /** Launches when a check is due and the server's catalog adds an alert to the favourite. */
 const renderAfterUpdate = async () => {
@@ -23,6 +27,34 @@ describe('NewAlertNotices', () => {
     await renderAfterUpdate();
 
     expect(screen.getByText(/to avoid\. Do not stop treatment alone/)).toBeOnTheScreen();
+  });
+
+  it('puts a serious alert above a supply problem', async () => {
+    const withdrawn = {
+      cis: '90000002',
+      name: 'ZOLIVA, gélule',
+      authorisation_status: 'withdrawn',
+    };
+    await renderApp({
+      favourites: [createFavourite(), createFavourite({ cis: withdrawn.cis })],
+      catalogRows: {
+        medication: [createMedicationRow(), createMedicationRow(withdrawn)],
+        shortage: [
+          {
+            cis: TEST_CIS,
+            cip13: null,
+            status: 'outOfStock',
+            start_date: null,
+            updated_at: '2027-01-02',
+            source_url: 'https://example.org/shortage',
+          },
+        ],
+      },
+    });
+
+    const [firstNotice, secondNotice] = screen.getAllByRole('heading', { name: /a favourite/ });
+    expect(firstNotice).toHaveTextContent('New alert on a favourite: ZOLIVA');
+    expect(secondNotice).toHaveTextContent('News about a favourite: CALMOREX 500 mg');
   });
 
   it('links to the medication', async () => {

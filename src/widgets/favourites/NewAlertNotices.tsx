@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   acknowledgeAlerts,
-  type AlertKind,
+  type AlertSeverity,
   findNewAlerts,
 } from '../../features/cabinet/favouriteAlerts';
 import { useCatalogDatabase } from '../../features/catalog/useCatalogDatabase';
@@ -17,16 +17,10 @@ import { Notice } from '../../shared/ui/Notice';
 import { NoticeActions } from '../../shared/ui/NoticeActions';
 import { TextButton } from '../../shared/ui/TextButton';
 
-/** A quarter of all medications have a safety notice, so it must not look like an emergency. */
-const ALERT_TONES: Record<AlertKind, Tone> = {
-  withdrawn: 'danger',
-  suspended: 'danger',
-  agencyAlert: 'danger',
-  avoid: 'danger',
-  outOfStock: 'warning',
-  supplyTension: 'warning',
-  discontinued: 'warning',
-  safetyNotice: 'accent',
+const TONES: Record<AlertSeverity, Tone> = {
+  serious: 'danger',
+  supply: 'warning',
+  information: 'accent',
 };
 
 /** Shows each alert that an update added to a favourite, until the user opens or closes it. */
@@ -44,19 +38,19 @@ export const NewAlertNotices = () => {
     return null;
   }
 
-  return newAlerts.map(({ favourite: { cis, name }, kinds }) => {
-    const tone = ALERT_TONES[kinds[0] ?? 'safetyNotice'];
-    const sentences = kinds.map(kind => t(`newAlert.kind.${kind}`));
+  return newAlerts.map(({ favourite: { cis, name }, kinds, severity }) => {
+    const isSerious = severity === 'serious';
+    const summary = kinds.map(kind => t(`newAlert.kind.${kind}`)).join(' ');
     const closeNotice = () => dispatch(acknowledgeAlerts(database, cis));
     return (
       <Notice
         key={cis}
         icon={BellRing}
-        tone={tone}
-        title={t(tone === 'danger' ? 'newAlert.title' : 'newAlert.quietTitle', {
+        tone={TONES[severity]}
+        title={t(isSerious ? 'newAlert.title' : 'newAlert.quietTitle', {
           name: bindUnits(name),
         })}
-        message={[...sentences, t('common:doNotStopAlone')].join(' ')}
+        message={isSerious ? `${summary} ${t('common:doNotStopAlone')}` : summary}
       >
         <NoticeActions>
           <TextButton

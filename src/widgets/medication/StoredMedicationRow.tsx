@@ -25,6 +25,6 @@ export const StoredMedicationRow = ({ medication, note, ...rowProps }: Props) =>
     return <MedicationRow medication={summary} note={note} {...rowProps} />;
   }
   // Without a catalog, nothing shows that the medication has left it.
-  const subtitle = [form, database && t('noLongerListed'), note].filter(Boolean).join(' · ');
+  const subtitle = [database && t('noLongerListed'), form, note].filter(Boolean).join(' · ');
   return <UnlistedMedicationRow title={name} subtitle={subtitle} {...rowProps} />;
 };
