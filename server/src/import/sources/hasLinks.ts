@@ -1,9 +1,16 @@
-import { parseHttpUrl } from './fields.ts';
+import { FieldError, parseHttpUrl, parseRequiredText } from './fields.ts';
 
 type HasLink = { hasCode: string; url: string };
 
-export const parseHasLinkRow = ([hasCode = '', url = '']: string[]): HasLink | string =>
-  parseHttpUrl(url) === null ? 'not an HTTP(S) URL' : { hasCode, url };
+/** An evaluation without a usable link gets the medication's page instead. */
+export const parseHasLinkRow = ([hasCode = '', url = '']: string[]): HasLink | string => {
+  if (url !== '' && !URL.canParse(url)) {
+    throw new FieldError('link', url, 'a URL');
+  }
+  return parseHttpUrl(url) === null
+    ? 'not an HTTP(S) URL'
+    : { hasCode: parseRequiredText('HAS code', hasCode), url };
+};
 
 /** A few opinions have several pages, and the first that is listed wins. */
 export const indexHasLinks = (links: HasLink[]): Map<string, string> =>

@@ -50,3 +50,7 @@ export const convertToSingleLine = (field: string): string =>
 /** Both formats end an evaluation's text with a stray " ;". */
 export const convertEvaluationText = (field: string): string =>
   convertToPlainText(field.endsWith(' ;') ? field.slice(0, -2) : field);
+
+/** For a label that rules compare with a fixed text, such as "Extension d'indication". */
+export const normalizeLabel = (field: string): string =>
+  field.replaceAll('’', "'").replaceAll('\u00a0', ' ');

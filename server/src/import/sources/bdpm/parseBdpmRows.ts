@@ -25,7 +25,7 @@ import {
   parseOptionalDate,
   parseRequiredText,
 } from '../fields.ts';
-import { convertEvaluationText, convertToSingleLine } from '../plainText.ts';
+import { convertEvaluationText, convertToSingleLine, normalizeLabel } from '../plainText.ts';
 import { SHORTAGE_STATUSES } from '../valueSets.ts';
 import { BDPM_BASE_URL } from './bdpmFiles.ts';
 
@@ -138,7 +138,7 @@ export const parseEvaluationRow = (
 ): EvaluationRecord => ({
   cis: parseCis(cis),
   hasCode: parseRequiredText('HAS code', hasCode),
-  reason,
+  reason: normalizeLabel(reason),
   date: parseDate('evaluation date', date, 'YYYYMMDD'),
   smrValue,
   text: convertEvaluationText(text),
@@ -161,7 +161,7 @@ export const parsePrescriptionConditionRow = ([
   condition = '',
 ]: string[]): PrescriptionConditionRecord => ({
   cis: parseCis(cis),
-  condition: parseRequiredText('condition', condition),
+  condition: parseRequiredText('condition', normalizeLabel(condition)),
 });
 
 // A shortage or a safety notice with an unusable link is kept, with the medication's page instead.

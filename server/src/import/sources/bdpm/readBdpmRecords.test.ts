@@ -95,6 +95,11 @@ describe('evaluations', () => {
     expect(evaluations.records[0].smrValue).toBe('Majeur');
   });
 
+  it('reads a reason with a curly apostrophe like any other', async () => {
+    const { evaluations } = await readEditedSample('evaluations', /Extension d'/g, 'Extension d’');
+    expect(findRecord(evaluations, '90000011').reason).toBe("Extension d'indication");
+  });
+
   it('drops a link that is not HTTP(S)', async () => {
     const { evaluations } = await readEditedSample('hasLinks', 'https:', 'ftp:');
     expect(evaluations.records[0].sourceUrl).toBeNull();
@@ -166,8 +171,9 @@ describe('faults', () => {
     ['presentations', '3400990000016', '3,40099E+12', ':1: invalid CIP13 "3,40099E+12"'],
     ['presentations', '1,16', '1,160', ':1: invalid price "1,160"'],
     ['evaluations', '20210616', '20210231', ':1: invalid evaluation date "20210231"'],
+    ['hasLinks', /^(\S+)\t(\S+)/, '$2\t$1', ':1: invalid link "CT-90001"'],
     ['shortages', '\t2\t', '\t5\t', ':1: invalid status code "5"'],
-  ] as const)('refuses %s where %j is %j', async (file, search, replacement, message) => {
+  ] as const)('refuses %s where %s is %j', async (file, search, replacement, message) => {
     await expect(readEditedSample(file, search, replacement)).rejects.toThrow(
       BDPM_FILES[file].relativePath + message,
     );

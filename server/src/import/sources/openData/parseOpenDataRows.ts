@@ -22,7 +22,7 @@ import {
   parseOptionalDate,
   parseRequiredText,
 } from '../fields.ts';
-import { convertEvaluationText, convertToSingleLine } from '../plainText.ts';
+import { convertEvaluationText, convertToSingleLine, normalizeLabel } from '../plainText.ts';
 import { SHORTAGE_STATUSES } from '../valueSets.ts';
 import type { OpenDataRow } from './openDataFiles.ts';
 import * as valueSets from './openDataValueSets.ts';
@@ -115,8 +115,7 @@ export const parseEvaluationRow = (
     : {
         cis: parseCis(row['Code CIS']),
         hasCode: parseRequiredText('Code Evamed', row['Code Evamed']),
-        // The rating rules compare this with "Extension d'indication".
-        reason: row['Motif de demande'].replaceAll('’', "'"),
+        reason: normalizeLabel(row['Motif de demande']),
         date: parseDate(
           'Date avis définitif',
           row['Date avis définitif'],
@@ -145,7 +144,7 @@ export const parsePrescriptionConditionRow = (
   if (!condition) {
     throw new FieldError('code_delivrance', row.code_delivrance, 'a code of delivrance.csv');
   }
-  return { cis: parseCis(row.cis), condition };
+  return { cis: parseCis(row.cis), condition: normalizeLabel(condition) };
 };
 
 export const parseShortageRow = (
