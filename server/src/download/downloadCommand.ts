@@ -1,6 +1,6 @@
-import path from 'node:path';
 import { InvalidArgumentError, Option, program } from 'commander';
 import { z } from 'zod';
+import { resolveCallerPath } from '../commands/resolveCallerPath.ts';
 import { runCommand } from '../commands/runCommand.ts';
 import { BDPM_BASE_URL } from '../import/sources/bdpm/bdpmFiles.ts';
 import { DATA_GOUV_BASE_URL } from '../import/sources/openData/openDataFiles.ts';
@@ -31,9 +31,7 @@ const createIntegerParser = (minimum: number, maximum: number) => (text: string)
 const options = program
   .name('npm run download --')
   .description('Downloads the source files and leaflets into a directory that the import reads.')
-  .requiredOption('--output-directory <path>', 'created if missing', text =>
-    path.resolve(process.env.INIT_CWD ?? '', text),
-  )
+  .requiredOption('--output-directory <path>', 'created if missing', resolveCallerPath)
   .addOption(
     new Option(
       '--format <name>',
