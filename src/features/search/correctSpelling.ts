@@ -2,37 +2,41 @@ import { distance } from 'fastest-levenshtein';
 
 import type { SearchWordTable } from '../../../server/contract/searchIndex';
 import type { Database } from '../../shared/services/AppServices';
+import { WORD_CONDITIONS } from './wordIndex';
 
 const WORD_TABLES: SearchWordTable[] = ['search_name_word', 'search_substance_word'];
 
 /** Almost every shorter word is one edit away from an unrelated name. */
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,}$/;
 const TWO_EDIT_MIN_LENGTH = 6;
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 const isKnownWord = (database: Database, word: string): boolean =>
   WORD_TABLES.some(
     table =>
-      database.selectRows(`SELECT 1 FROM ${table} WHERE word >= ?1 AND word < ?1 || '{' LIMIT 1`, [
+      database.selectRows(`SELECT 1 FROM ${table} WHERE ${WORD_CONDITIONS.startsWith} LIMIT 1`, [
         word,
       ]).length > 0,
   );
 
-const splitEvenly = (word: string, partCount: number): string[] =>
-  Array.from({ length: partCount }, (_, index) =>
-    word.slice((index * word.length) / partCount, ((index + 1) * word.length) / partCount),
-  );
+/** Returns `word` with its first letter removed, replaced, preceded or swapped with the second. */
+const listInitialEdits = (word: string): string[] => [
+  word.slice(1),
+  word.replace(/(.)(.)/, '$2$1'),
+  ...[...ALPHABET].flatMap(letter => [letter + word, letter + word.slice(1)]),
+];
 
-const selectCandidates = (database: Database, word: string, maxDistance: number): string[] => {
-  // `maxDistance` edits leave at least one of `maxDistance + 1` parts of the word intact.
-  const parts = splitEvenly(word, maxDistance + 1);
-  return WORD_TABLES.flatMap(table =>
-    database.selectRows<{ word: string }>(
-      `SELECT word FROM ${table}
-       WHERE length(word) BETWEEN ? AND ? AND (${parts.map(() => 'instr(word, ?)').join(' OR ')})`,
-      [word.length - maxDistance, word.length + maxDistance, ...parts],
-    ),
-  ).map(row => row.word);
-};
+// A candidate has the same initial or differs only there, so that both lookups use the index.
+const selectCandidates = (database: Database, word: string, maxDistance: number): string[] =>
+  WORD_TABLES.flatMap(table => {
+    const [row] = database.selectRows<{ words: string | null }>(
+      `SELECT group_concat(word, ' ') AS words FROM ${table}
+       WHERE (${WORD_CONDITIONS.startsWith} AND abs(length(word) - ?2) <= ?3)
+         OR word IN (SELECT value FROM json_each(?4))`,
+      [word.charAt(0), word.length, maxDistance, JSON.stringify(listInitialEdits(word))],
+    );
+    return row?.words?.split(' ') ?? [];
+  });
 
 const findNearestWord = (database: Database, word: string): string | null => {
   const maxDistance = word.length >= TWO_EDIT_MIN_LENGTH ? 2 : 1;

@@ -8,12 +8,14 @@ import {
   type Posting,
 } from './wordIndex';
 
+const CANDIDATE_GROWTH_FACTOR = 4;
+
 type RankedMatch = { id: number; start: number; isWordMatch: boolean };
 
 const compareStarts = (left: { start: number }, right: { start: number }) =>
   left.start - right.start;
 
-/** Returns the earliest matches: at least `limit` if there are as many, and all ties with the last. */
+/** Returns the `limit` names that have `word` earliest and all ties with the last, in that order. */
 const findEarliestMatches = (postings: Posting[], word: string, limit: number): RankedMatch[] => {
   const occurrences = postings
     .map(posting => ({ posting, start: posting.start + posting.word.indexOf(word) }))
@@ -49,29 +51,49 @@ const findOneWordMatches = (database: Database, word: string, limit: number): Ra
       );
 };
 
-const findSeveralWordMatches = (
-  database: Database,
-  words: string[],
-  limit: number,
-): RankedMatch[] => {
-  // A substring can start inside a word. Under both rules, every later word starts one.
-  const postingLists = words.map((word, index) =>
-    selectPostings(
-      database,
-      'search_name_word',
-      index === 0 ? 'startsOrEndsWith' : 'startsWith',
-      word,
-    ),
-  );
+const verifyCandidates = (postingLists: Posting[][], words: string[], candidateIds: number[]) => {
   const matches: RankedMatch[] = [];
-  buildSparseTexts(postingLists).forEach((text, id) => {
+  buildSparseTexts(postingLists, candidateIds).forEach((text, id) => {
     const match = matchName(text, words);
     if (match?.ranges[0]) {
       matches.push({ id, start: match.ranges[0].start, isWordMatch: match.rule === 'words' });
     }
   });
-  const lastStart = matches.sort(compareStarts)[limit - 1]?.start ?? Infinity;
-  return matches.filter(({ start }) => start <= lastStart);
+  return matches;
+};
+
+const findSeveralWordMatches = (
+  database: Database,
+  words: string[],
+  limit: number,
+): RankedMatch[] => {
+  const [firstWord = '', ...laterWords] = words;
+  // A substring can start inside a word. Under both rules, every later word starts one.
+  const firstPostings = selectPostings(database, 'search_name_word', 'startsOrEndsWith', firstWord);
+  if (firstPostings.length === 0) {
+    return [];
+  }
+  const postingLists = [
+    firstPostings,
+    ...laterWords.map(word => selectPostings(database, 'search_name_word', 'startsWith', word)),
+  ];
+  // No match starts before the first word does, so the names that have it earliest usually suffice.
+  for (let count = limit * CANDIDATE_GROWTH_FACTOR; ; count *= CANDIDATE_GROWTH_FACTOR) {
+    const candidates = findEarliestMatches(firstPostings, firstWord, count);
+    const matches = verifyCandidates(
+      postingLists,
+      words,
+      candidates.map(({ id }) => id),
+    );
+    if (candidates.length < count) {
+      return matches;
+    }
+    const lastStart = candidates.at(-1)?.start ?? 0;
+    const certainMatches = matches.filter(({ start }) => start <= lastStart);
+    if (certainMatches.length >= limit) {
+      return certainMatches;
+    }
+  }
 };
 
 /** Returns the ids of the first `limit` medications whose name matches `words`, in display order. */

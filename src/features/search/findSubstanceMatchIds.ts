@@ -4,6 +4,9 @@ import { containsPhrase, matchWords } from './matchText';
 import { splitAtStrength } from './searchQuery';
 import { buildSparseTexts, selectCombinationIds, selectPostings } from './wordIndex';
 
+/** A shorter word starts too many others: the "d" of "vitamine d" would match any "de". */
+const MIN_UNORDERED_WORD_LENGTH = 3;
+
 const selectTexts = (
   database: Database,
   table: SearchWordTable,
@@ -15,9 +18,16 @@ const selectTexts = (
     candidateIds,
   );
 
-const findUnorderedIds = (database: Database, words: string[]): number[] => {
+const findContainingIds = (database: Database, substanceWords: string[]): number[] => {
+  const isAnyOrderAllowed = substanceWords.every(word => word.length >= MIN_UNORDERED_WORD_LENGTH);
+  return [...selectTexts(database, 'search_substance_word', substanceWords)]
+    .filter(([, text]) => isAnyOrderAllowed || containsPhrase(text, substanceWords))
+    .map(([id]) => id);
+};
+
+const findUnsortedIds = (database: Database, words: string[]): number[] => {
   const { substanceWords, strengthWords } = splitAtStrength(words);
-  const ids = [...selectTexts(database, 'search_substance_word', substanceWords).keys()];
+  const ids = findContainingIds(database, substanceWords);
   if (ids.length === 0 || strengthWords.length === 0) {
     return ids;
   }
@@ -36,7 +46,7 @@ const findUnorderedIds = (database: Database, words: string[]): number[] => {
  * in their name. Those with a single substance come first, each group in alphabetical order.
  */
 export const findSubstanceMatchIds = (database: Database, words: string[]): number[] => {
-  const ids = findUnorderedIds(database, words);
+  const ids = findUnsortedIds(database, words);
   const combinationIds = selectCombinationIds(database, ids);
   return ids.sort(
     (left, right) =>

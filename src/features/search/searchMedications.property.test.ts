@@ -31,24 +31,25 @@ const findWordsOffset = (text, words) => {
   return matchedWords.length === words.length ? (matchedWords[0]?.index ?? 0) : -1;
 };
 
+const hasPhrase = (substances, words) =>
+  substances.some(substance =>
+    substance.split(' ').some((_, start, substanceWords) =>
+      words.every((word, index) => {
+        const substanceWord = substanceWords[start + index] ?? '';
+        return index === words.length - 1
+          ? matchesWord(substanceWord, word)
+          : substanceWord === word;
+      }),
+    ),
+  );
+
 const matchesSubstance = ({ text, substances }, words) => {
   const leadingWords = words.filter((_, index) => !words.slice(0, index + 1).some(isNumber));
-  const substanceWords = substances.flatMap(substance => substance.split(' '));
-  const isPhrase = substances.some(substance =>
-    substance
-      .split(' ')
-      .some((_, start, all) =>
-        words.every((word, index) =>
-          index === words.length - 1
-            ? matchesWord(all[start + index] ?? '', word)
-            : all[start + index] === word,
-        ),
-      ),
-  );
+  const hasEachWord = leadingWords.every(word => word.length >= 3 && hasPhrase(substances, [word]));
   return (
     leadingWords.length > 0 &&
-    leadingWords.every(word => substanceWords.some(candidate => matchesWord(candidate, word))) &&
-    (isPhrase || findWordsOffset(text, words.slice(leadingWords.length)) !== -1)
+    (hasEachWord || hasPhrase(substances, leadingWords)) &&
+    (hasPhrase(substances, words) || findWordsOffset(text, words.slice(leadingWords.length)) !== -1)
   );
 };
 
@@ -112,7 +113,7 @@ const queryArbitrary = fc.oneof(
     .map(([text, start, end]) => text.slice(start, end)),
 );
 
-describe.each([20, 120, 600])('on %i generated medications', medicationCount => {
+describe.each([20, 150, 1500])('on %i generated medications', medicationCount => {
   const propertyOptions = { seed: medicationCount, numRuns: 300 };
   const medications = sortMedications(
     fc

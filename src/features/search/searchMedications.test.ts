@@ -47,6 +47,8 @@ describe('name matches', () => {
     ['heparex 10 0', 'HEPAREX 10 000 UI'],
     ['duotens 5 160', 'DUOTENS 5 mg/160 mg'],
     ['amox vau gel', 'AMOXICILLINE VAUCEL 500 mg, gélule'],
+    ['thyrex 75µg', 'THYREX 75 microgrammes'],
+    ['thyrex 75 mcg', 'THYREX 75 microgrammes'],
     ['5%', 'GLUCOVEL 5 %'],
   ])('"%s" finds %s', async (query, name) => {
     expect(await findNames([name, 'AUTREX'], query)).toEqual([name]);
@@ -57,6 +59,7 @@ describe('name matches', () => {
     ['bisoprolol 5', 'BISOPROLOL VAUCEL 2,5 mg'],
     ['bisoprolol 2', 'BISOPROLOL VAUCEL 2,5 mg'],
     ['heparex 500', 'HEPAREX 2 500 UI'],
+    ['thyrex 75 µg', 'THYREX 75 mg'],
     ['interex 106', 'INTEREX 2 x 10⁶ UI'],
     ['500 amoxicilline', 'AMOXICILLINE VAUCEL 500 mg'],
     ['moxicilline 500', 'AMOXICILLINE VAUCEL 500 mg'],
@@ -105,7 +108,7 @@ describe('substance matches', () => {
     ['CALMOREX 100 mg', 'paracétamol'],
     ['CALMOREX 1000 mg', 'paracétamol'],
     ['PARACETAMOL VAUCEL 1000 mg', 'paracétamol'],
-    ['TONIVEL 250 µg', 'vitamine B12'],
+    ['TONIVEL 250 µg', 'vitamine B12', 'citrate de zinc'],
     ['TUSSEX 0,33 mg/ml', 'oxomémazine'],
   ];
 
@@ -133,6 +136,10 @@ describe('substance matches', () => {
 
   it('accepts a number that belongs to the substance', async () => {
     expect(await findBySubstance(entries, 'vitamine b12')).toEqual(['TONIVEL 250 µg']);
+  });
+
+  it('does not take any word in D for vitamin D', async () => {
+    expect(await findBySubstance(entries, 'vitamine d')).toEqual([]);
   });
 
   it('does not take vitamin B1 for vitamin B12', async () => {
@@ -173,6 +180,7 @@ describe('the suggestion', () => {
   it.each([
     ['an added letter', 'calmorrex', 'CALMOREX'],
     ['a wrong first letter', 'zolax', 'XOLAX'],
+    ['an added first letter', 'hxolax', 'XOLAX'],
     ['two swapped letters', 'clamotex', 'CALMOTEX'],
     ['a substance', 'oxomemasine', 'OXOMEMAZINE'],
     ['a name with a strength that exists', 'calmorrex 2,5', 'CALMOREX 2.5'],

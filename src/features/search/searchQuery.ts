@@ -9,7 +9,7 @@ export const isSearchableQuery = (query: string): boolean =>
 /**
  * Returns the normalised words of each interpretation of `query`, the most likely first. A space
  * between digits separates thousands ("10 000"), two strengths ("5 160" for 5 mg/160 mg) or a
- * group of zeros that is still being typed ("10 0").
+ * group of zeros that is still being typed ("10 0"). Names spell out micrograms.
  */
 export const interpretQuery = (query: string): string[][] => {
   if (!isSearchableQuery(query)) {
@@ -19,6 +19,7 @@ export const interpretQuery = (query: string): string[][] => {
     query,
     query.replace(/(\d)\s(?=[1-9])/g, '$1/'),
     query.replace(/(\d)\s(00?)$/, '$1$2'),
+    query.replace(/(\d)\s?(?:[µμu]|mc)g\b/gi, '$1 microg'),
   ];
   return [...new Set(spellings.map(normalizeSearchText))].map(text => text.split(' '));
 };

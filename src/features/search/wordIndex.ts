@@ -6,7 +6,7 @@ import type { Database } from '../../shared/services/AppServices';
 export type Posting = { word: string; start: number; idGaps: number[] };
 
 /** Conditions on an indexed word. `?1` is a word of the query. */
-const WORD_CONDITIONS = {
+export const WORD_CONDITIONS = {
   startsWith: 'word >= ?1 AND word < ?1 || char(0x10ffff)',
   contains: 'instr(word, ?1)',
   startsOrEndsWith:
