@@ -14,10 +14,9 @@ export type EncodedPosting = [start: number, idGaps: number[]];
 /** `postings` is a JSON array of `EncodedPosting`. */
 export type SearchWordRow = { word: string; postings: string };
 
-// The word tables keep their rowid, so that a substring search scans the narrow index on `word`.
 const SEARCH_SCHEMA = `
-  CREATE TABLE search_name_word (word TEXT PRIMARY KEY, postings TEXT);
-  CREATE TABLE search_substance_word (word TEXT PRIMARY KEY, postings TEXT);
+  CREATE TABLE search_name_word (word TEXT PRIMARY KEY, postings TEXT) WITHOUT ROWID;
+  CREATE TABLE search_substance_word (word TEXT PRIMARY KEY, postings TEXT) WITHOUT ROWID;
   CREATE TABLE search_combination (medication_id INTEGER PRIMARY KEY);
 `;
 
@@ -27,11 +26,30 @@ const SORT_KEY_DIGIT_COUNT = 12;
 
 const compareStrings = (left: string, right: string) => (left < right ? -1 : left > right ? 1 : 0);
 
-const getSortKey = ({ name, cis }: MedicationRow): string => {
-  const paddedName = normalizeSearchText(name).replace(/(?:^| )\d+/g, integerPart =>
+const getOrInsert = <Key, Value>(
+  map: Pick<Map<Key, Value>, 'get'> & { set(key: Key, value: Value): unknown },
+  key: Key,
+  createValue: () => Value,
+) => {
+  let value = map.get(key);
+  if (value === undefined) {
+    value = createValue();
+    map.set(key, value);
+  }
+  return value;
+};
+
+// Sorting and indexing both need every normalised name.
+const normalizedNames = new WeakMap<MedicationRow, string>();
+
+const getNormalizedName = (row: MedicationRow): string =>
+  getOrInsert(normalizedNames, row, () => normalizeSearchText(row.name));
+
+const getSortKey = (row: MedicationRow): string => {
+  const paddedName = getNormalizedName(row).replace(/(?:^| )\d+/g, integerPart =>
     integerPart.padStart(SORT_KEY_DIGIT_COUNT),
   );
-  return `${paddedName}\t${cis}`;
+  return `${paddedName}\t${row.cis}`;
 };
 
 /** Returns `rows` in alphabetical order of name, with numbers in numeric order, then by CIS. */
@@ -40,15 +58,6 @@ export const sortMedications = (rows: readonly MedicationRow[]): MedicationRow[]
     .map(row => ({ row, sortKey: getSortKey(row) }))
     .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
     .map(({ row }) => row);
-
-const getOrInsert = <Key, Value>(map: Map<Key, Value>, key: Key, createValue: () => Value) => {
-  let value = map.get(key);
-  if (value === undefined) {
-    value = createValue();
-    map.set(key, value);
-  }
-  return value;
-};
 
 const encodePosting = ([start, ids]: [number, number[]]): EncodedPosting => [
   start,
@@ -77,12 +86,19 @@ const writeWordTable = (database: SqliteWriter, tableName: SearchWordTable, text
   insertRows(database, tableName, rows);
 };
 
+/** "chlorhydrate de metformine" already matches every query that "metformine" does. */
+const dropContainedNames = (names: string[]): string[] =>
+  names.filter(
+    name =>
+      name !== '' && !names.some(other => other !== name && ` ${other} `.includes(` ${name} `)),
+  );
+
 const getSubstanceTexts = (rows: CatalogRows): string[] => {
-  const normalizedNames = new Map<string, string>();
+  const normalizedSubstances = new Map<string, string>();
   const namesByCis = new Map<string, Set<string>>();
   const addName = (cis: string, name: string) =>
     getOrInsert(namesByCis, cis, () => new Set<string>()).add(
-      getOrInsert(normalizedNames, name, () => normalizeSearchText(name)),
+      getOrInsert(normalizedSubstances, name, () => normalizeSearchText(name)),
     );
   for (const { cis, name } of rows.ingredient) {
     addName(cis, name);
@@ -92,7 +108,7 @@ const getSubstanceTexts = (rows: CatalogRows): string[] => {
     addName(cis, moiety_name);
   }
   return rows.medication.map(({ cis }) =>
-    [...(namesByCis.get(cis) ?? [])].join(SUBSTANCE_SEPARATOR),
+    dropContainedNames([...(namesByCis.get(cis) ?? [])]).join(SUBSTANCE_SEPARATOR),
   );
 };
 
@@ -112,8 +128,7 @@ const getCombinationRows = (rows: CatalogRows) => {
  */
 export const writeSearchIndex = (database: SqliteWriter, rows: CatalogRows): void => {
   database.run(SEARCH_SCHEMA);
-  const nameTexts = rows.medication.map(({ name }) => normalizeSearchText(name));
-  writeWordTable(database, 'search_name_word', nameTexts);
+  writeWordTable(database, 'search_name_word', rows.medication.map(getNormalizedName));
   writeWordTable(database, 'search_substance_word', getSubstanceTexts(rows));
   insertRows(database, 'search_combination', getCombinationRows(rows));
 };

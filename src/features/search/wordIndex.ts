@@ -22,7 +22,7 @@ export const selectPostings = (
   // One JSON value reaches JavaScript several times faster than a row for each word.
   const [row] = database.selectRows<{ entries: string | null }>(
     `SELECT group_concat('[' || json_quote(word) || ',' || postings || ']') AS entries FROM ${table}
-     WHERE rowid IN (SELECT rowid FROM ${table} WHERE ${WORD_CONDITIONS[condition]})`,
+     WHERE ${WORD_CONDITIONS[condition]}`,
     [queryWord],
   );
   const entries: [string, EncodedPosting[]][] = JSON.parse(`[${row?.entries ?? ''}]`);
