@@ -15,6 +15,7 @@ const selectSourceUrl = (idColumn: string) =>
 /**
  * Readers use the names of catalogRows.ts. Most are views over a `stored_` table, which holds each
  * repeated text as an id in `shared_text` and keeps a medication's rows together, under its id.
+ * A `_list_id` refers to a JSON array of strings.
  */
 export const CATALOG_SCHEMA = `
   CREATE TABLE shared_text (id INTEGER PRIMARY KEY, value TEXT);
@@ -24,7 +25,7 @@ export const CATALOG_SCHEMA = `
     form_description_id INTEGER, form_id INTEGER, routes_id INTEGER, holder_id INTEGER,
     authorisation_status_id INTEGER, has_agency_alert INTEGER, is_marketed INTEGER,
     is_prescription_only INTEGER, is_generic INTEGER, best_grade TEXT, worst_grade TEXT,
-    previous_grade TEXT, page_url_id INTEGER
+    previous_grade TEXT, page_url_id INTEGER, ingredient_list_id INTEGER, reference_list_id INTEGER
   );
   CREATE VIEW medication AS
     SELECT id, cis, title || ${selectText('name_suffix_id')} AS name, title,
@@ -32,6 +33,12 @@ export const CATALOG_SCHEMA = `
       has_agency_alert, is_marketed, is_prescription_only, is_generic, best_grade, worst_grade,
       previous_grade, ${selectSourceUrl('page_url_id')}
     FROM stored_medication;
+  CREATE VIEW ingredient AS
+    SELECT cis, item.value AS name
+    FROM stored_medication, json_each(${selectText('ingredient_list_id')}) AS item;
+  CREATE VIEW generic_reference AS
+    SELECT cis, item.value AS reference_cis
+    FROM stored_medication, json_each(${selectText('reference_list_id')}) AS item;
 
   CREATE TABLE stored_presentation (
     medication_id INTEGER, cip13 TEXT UNIQUE, irregular_cip7 TEXT, label_id INTEGER,
@@ -63,13 +70,6 @@ export const CATALOG_SCHEMA = `
       ${selectTexts('moiety_name', 'moiety_strength')}
     FROM stored_substance JOIN stored_medication ON id = medication_id;
 
-  CREATE TABLE stored_ingredient (
-    medication_id INTEGER, position INTEGER, name_id INTEGER, PRIMARY KEY (medication_id, position)
-  ) WITHOUT ROWID;
-  CREATE VIEW ingredient AS
-    SELECT cis, ${selectTexts('name')}
-    FROM stored_ingredient JOIN stored_medication ON id = medication_id;
-
   CREATE TABLE stored_safety_notice (
     medication_id INTEGER, position INTEGER, title_id INTEGER, start_date TEXT, end_date TEXT,
     url_id INTEGER, PRIMARY KEY (medication_id, position)
@@ -81,9 +81,6 @@ export const CATALOG_SCHEMA = `
   CREATE TABLE dataset (
     id TEXT PRIMARY KEY, publisher TEXT, updated_at TEXT, url TEXT, record_count INTEGER
   );
-  CREATE TABLE generic_reference (
-    cis TEXT, reference_cis TEXT, PRIMARY KEY (cis, reference_cis)
-  ) WITHOUT ROWID;
   CREATE TABLE shortage (
     cis TEXT, cip13 TEXT, status TEXT, start_date TEXT, updated_at TEXT, source_url TEXT
   );

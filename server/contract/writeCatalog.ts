@@ -21,11 +21,8 @@ const buildStoredTables = (rows: CatalogRows): Record<string, StoredRow[]> => {
 
   const medicationIndexes = new Map(rows.medication.map(({ cis }, index) => [cis, index]));
 
-  /** Converts in key order, which fills pages completely and puts similar texts side by side. */
-  const convertChildRows = <Row extends { cis: string }>(
-    childRows: Row[],
-    convertRow: (row: Row, medication_id: number, position: number) => StoredRow,
-  ) => {
+  /** Returns one group for each row of `rows.medication`, in the same order. */
+  const groupByMedication = <Row extends { cis: string }>(childRows: Row[]) => {
     const groups = rows.medication.map((): Row[] => []);
     for (const row of childRows) {
       const group = groups[medicationIndexes.get(row.cis) ?? -1];
@@ -34,13 +31,30 @@ const buildStoredTables = (rows: CatalogRows): Record<string, StoredRow[]> => {
       }
       group.push(row);
     }
-    return groups.flatMap((group, index) =>
-      group.map((row, position) => convertRow(row, index + 1, position)),
-    );
+    return groups;
   };
 
+  /** Converts in key order, which is fastest to insert and puts similar texts side by side. */
+  const convertChildRows = <Row extends { cis: string }>(
+    childRows: Row[],
+    convertRow: (row: Row, medication_id: number, position: number) => StoredRow,
+  ) => {
+    const storedRows: StoredRow[] = [];
+    groupByMedication(childRows).forEach((group, index) =>
+      group.forEach((row, position) => storedRows.push(convertRow(row, index + 1, position))),
+    );
+    return storedRows;
+  };
+
+  const internLists = <Row extends { cis: string }>(childRows: Row[], columnName: keyof Row) =>
+    groupByMedication(childRows).map(group =>
+      internText(JSON.stringify(group.map(row => row[columnName]))),
+    );
+  const ingredientListIds = internLists(rows.ingredient, 'name');
+  const referenceListIds = internLists(rows.generic_reference, 'reference_cis');
+
   return {
-    stored_medication: rows.medication.map(row => ({
+    stored_medication: rows.medication.map((row, index) => ({
       cis: row.cis,
       title: row.title,
       name_suffix_id: internText(row.name.slice(row.title.length)),
@@ -57,6 +71,8 @@ const buildStoredTables = (rows: CatalogRows): Record<string, StoredRow[]> => {
       worst_grade: row.worst_grade,
       previous_grade: row.previous_grade,
       page_url_id: internSourceUrl(row),
+      ingredient_list_id: ingredientListIds[index] ?? null,
+      reference_list_id: referenceListIds[index] ?? null,
     })),
     stored_presentation: convertChildRows(rows.presentation, (row, medication_id) => ({
       medication_id,
@@ -89,11 +105,6 @@ const buildStoredTables = (rows: CatalogRows): Record<string, StoredRow[]> => {
       moiety_name_id: internText(row.moiety_name),
       moiety_strength_id: internText(row.moiety_strength),
     })),
-    stored_ingredient: convertChildRows(rows.ingredient, (row, medication_id, position) => ({
-      medication_id,
-      position,
-      name_id: internText(row.name),
-    })),
     stored_safety_notice: convertChildRows(rows.safety_notice, (row, medication_id, position) => ({
       medication_id,
       position,
@@ -104,7 +115,6 @@ const buildStoredTables = (rows: CatalogRows): Record<string, StoredRow[]> => {
     })),
     shared_text: [...textIds].map(([value, id]) => ({ id, value })),
     dataset: rows.dataset,
-    generic_reference: rows.generic_reference,
     shortage: rows.shortage,
     avoid_entry: rows.avoid_entry,
     leaflet: rows.leaflet,
