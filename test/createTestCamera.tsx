@@ -17,12 +17,15 @@ export const createTestCamera = () => {
       };
     });
     useEffect(() => {
+      if (!props.isActive) {
+        return;
+      }
       if (camera.isAvailable) {
         camera.viewProps?.onReady({ hasTorch: camera.hasTorch });
       } else {
         camera.viewProps?.onUnavailable();
       }
-    }, []);
+    }, [props.isActive]);
     return null;
   };
 

@@ -28,7 +28,7 @@ export const computeChecksum = (bytes: Uint8Array): string =>
 /** Returns the meta that describes `catalogFile`. */
 export const createCatalogMeta = (catalogFile: Uint8Array, version: number): CatalogMeta => ({
   version,
-  publishedAt: '2026-10-01T12:00:00.000Z',
+  publishedAt: '2026-10-01T10:00:00.000Z',
   sizeBytes: catalogFile.length,
   checksum: computeChecksum(catalogFile),
   formatVersion: CATALOG_FORMAT_VERSION,

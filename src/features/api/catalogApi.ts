@@ -5,7 +5,7 @@ import type { components } from './schema.generated';
 
 export type CatalogMeta = components['schemas']['CatalogMeta'];
 
-export const catalogMetaSchema = z.object({
+const catalogMetaSchema = z.object({
   version: z.int(),
   publishedAt: z.iso.datetime({ offset: true }),
   sizeBytes: z.int().check(z.positive()),

@@ -2,7 +2,7 @@ import type { Database } from '../../shared/services/AppServices';
 
 type Medication = { cis: string };
 
-export type SharedSubstances<Item> = { substanceNames: string[]; medications: Item[] };
+type SharedSubstances<Item> = { substanceNames: string[]; medications: Item[] };
 
 /**
  * Returns the active substances, without their salts, that several of `medications` contain.

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CatalogFailure } from './CatalogUpdateError';
 import type { InstalledCatalog } from './installedCatalog';
 
-export type CatalogUpdate =
+type CatalogUpdate =
   | { status: 'idle' | 'checking' | 'upToDate' | 'updated' }
   | { status: 'downloading'; percent: number }
   | { status: 'failed'; failure: CatalogFailure };

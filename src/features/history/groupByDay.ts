@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { HistoryEntry } from './historySlice';
 
-export type HistoryDay = {
+type HistoryDay = {
   /** The local date, as YYYY-MM-DD. */
   date: string;
   entries: HistoryEntry[];

@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { metrics } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** Above this text size, three labels no longer fit side by side on a small phone. */
-const MAXIMUM_ROW_FONT_SCALE = 1.25;
+import { useIsLargeText } from './useIsLargeText';
 
 type Props<Value> = {
   label: string;
@@ -23,7 +21,7 @@ export const SegmentedControl = <Value extends string>({
   onChange,
 }: Props<Value>) => {
   const { colors } = useTheme();
-  const isStacked = useWindowDimensions().fontScale > MAXIMUM_ROW_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const segmentPercent = 100 / options.length;
   const offsetPercent = segmentPercent * options.findIndex(option => option.value === value);
 

@@ -13,7 +13,7 @@ import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
 import { Skeleton } from '../../shared/ui/Skeleton';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 /** Shown while no catalog is open. */
 export const CatalogInstallCard = () => {

@@ -7,9 +7,11 @@ import { clearHistory } from '../../features/history/historyRemoval';
 import { useAppDispatch } from '../../features/store/hooks';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
+import { IconButton } from '../../shared/ui/IconButton';
 import { Sheet } from '../../shared/ui/Sheet';
 import { TextButton } from '../../shared/ui/TextButton';
 import { useToast } from '../../shared/ui/ToastProvider';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 
 type Props = { isVisible: boolean };
 
@@ -19,6 +21,8 @@ export const ClearHistoryButton = ({ isVisible }: Props) => {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const openSheet = () => setIsSheetOpen(true);
   const closeSheet = () => setIsSheetOpen(false);
 
   const confirmClearing = () => {
@@ -31,7 +35,12 @@ export const ClearHistoryButton = ({ isVisible }: Props) => {
 
   return (
     <View style={styles.container}>
-      {isVisible && <TextButton label={t('clear.open')} onPress={() => setIsSheetOpen(true)} />}
+      {isVisible &&
+        (isLargeText ? (
+          <IconButton icon={Trash} accessibilityLabel={t('clear.open')} onPress={openSheet} />
+        ) : (
+          <TextButton label={t('clear.open')} onPress={openSheet} />
+        ))}
       <Sheet
         isOpen={isSheetOpen}
         onClose={closeSheet}
@@ -48,5 +57,5 @@ export const ClearHistoryButton = ({ isVisible }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '45%', marginRight: 8 },
+  container: { marginRight: 8 },
 });

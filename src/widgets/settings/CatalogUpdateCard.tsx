@@ -15,7 +15,7 @@ import { Card } from '../../shared/ui/Card';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Notice } from '../../shared/ui/Notice';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
-import { useAnnouncement } from '../catalog/useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 
 export const CatalogUpdateCard = () => {
   const { t } = useTranslation('catalog');
@@ -69,7 +69,7 @@ export const CatalogUpdateCard = () => {
         <>
           <ProgressBar percent={update.percent} accessibilityLabel={t('name')} />
           <AppText variant="small" color="textSecondary" isCentered>
-            {t('downloading', { percent: update.percent })}
+            {t('downloadingShort', { percent: update.percent })}
           </AppText>
         </>
       )}
