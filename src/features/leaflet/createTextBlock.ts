@@ -5,8 +5,8 @@ import type { TextBlock, TextFormat } from './leafletDocument';
 /** One text node or line break, with the format and link that it inherits. */
 export type TextFragment = { text: string; format: TextFormat; url?: string };
 
-// A line must not start with a colon, or end between a comparison sign and its threshold.
-const NON_BREAKING_SPACE_PATTERN = /[«<>≤≥] | (?=[:;?!»]|°C)/g;
+// A line must not start with a colon, or end inside "< 30" or "2 comprimés".
+const NON_BREAKING_SPACE_PATTERN = /[«<>≤≥] | (?=[:;?!»]|°C)|\d (?=[a-zà-ÿ]{3,9}(?![a-zà-ÿ]))/g;
 
 const trimFragments = (fragments: TextFragment[]): TextFragment[] => {
   const trimmedFragments: TextFragment[] = [];

@@ -1,12 +1,14 @@
-import { getColumnWidths, sumWidths } from './getColumnWidths';
+import { getColumnWidths, getPinnedWidth, sumWidths } from './getColumnWidths';
 import { parseBlocks } from './parseBlocks';
 
 const AVAILABLE_WIDTH = 300;
 
+const createTable = (cellsHtml: string) =>
+  parseBlocks(`<table><tr>${cellsHtml}</tr></table>`, 0)[0];
+
 const getWidths = (cellTexts: string[], fontSize = 15) => {
   const cells = cellTexts.map(text => `<td>${text}</td>`).join('');
-  const [table] = parseBlocks(`<table><tr>${cells}</tr></table>`, 0);
-  return getColumnWidths(table, { availableWidth: AVAILABLE_WIDTH, fontSize });
+  return getColumnWidths(createTable(cells), { availableWidth: AVAILABLE_WIDTH, fontSize });
 };
 
 it('stretches a narrow table to the available width', () => {
@@ -24,4 +26,21 @@ it('gives a sentence more width than a number', () => {
 
 it('never makes a framed warning scroll', () => {
   expect(getWidths(['hydrochlorothiazide'], 50)).toEqual([AVAILABLE_WIDTH]);
+});
+
+it('pins a narrow first column', () => {
+  expect(getPinnedWidth(createTable('<td></td>'.repeat(3)), [120, 150, 150], AVAILABLE_WIDTH)).toBe(
+    120,
+  );
+});
+
+it('does not pin a first column that would hide part of another', () => {
+  expect(getPinnedWidth(createTable('<td></td>'.repeat(3)), [120, 150, 200], AVAILABLE_WIDTH)).toBe(
+    0,
+  );
+});
+
+it('does not pin a first column that shares a cell with the second', () => {
+  const table = createTable('<th colspan="2"></th><th></th>');
+  expect(getPinnedWidth(table, [120, 150, 150], AVAILABLE_WIDTH)).toBe(0);
 });

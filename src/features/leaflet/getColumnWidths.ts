@@ -1,31 +1,65 @@
 import { collectTextBlocks, type TableBlock, type TableCell } from './leafletDocument';
 
-export const CELL_PADDING = 10;
+export const CELL_PADDING = 8;
 
-// Inter's bold glyphs average less than this share of the font size.
-const CHARACTER_WIDTH_RATIO = 0.62;
-// Shorter lines than this, in characters, make a sentence hard to follow.
-const COMFORTABLE_LINE_LENGTH = 14;
-const MAXIMUM_LINE_LENGTH = 40;
-const LIST_INDENT_LENGTH = 2;
+// Upper estimates for Inter SemiBold, as shares of the font size.
+const CHARACTER_WIDTH = 0.61;
+const NARROW_CHARACTER_WIDTH = 0.38;
+const WIDE_CHARACTER_WIDTH = 0.9;
+const CAPITAL_WIDTH = 0.74;
 
-type CellLengths = { minimum: number; preferred: number };
+// Multiples of the font size.
+const LINE_HEIGHT = 1.6;
+const NARROW_LINE_WIDTH = 7;
+const PROSE_LINE_WIDTH = 15;
+const ILLUSTRATION_WIDTH = 9;
+const MAXIMUM_LINE_WIDTH = 24;
+const LIST_INDENT_WIDTH = 1.5;
+const SAFETY_MARGIN_WIDTH = 0.3;
 
-const measureCell = (cell: TableCell): CellLengths => {
-  const lines = collectTextBlocks(cell.blocks).flatMap(block => block.text.split('\n'));
-  const getMaximumLength = (texts: string[]) => Math.max(1, ...texts.map(text => text.length));
-  const indentLength = cell.blocks.some(block => block.kind === 'list') ? LIST_INDENT_LENGTH : 0;
-  const hasIllustration = cell.blocks.some(block => block.kind === 'illustration');
-  const lineLength = Math.max(getMaximumLength(lines), hasIllustration ? MAXIMUM_LINE_LENGTH : 0);
-  const wordLength = getMaximumLength(lines.flatMap(line => line.split(' ')));
-  return {
-    minimum: Math.max(wordLength, Math.min(lineLength, COMFORTABLE_LINE_LENGTH)) + indentLength,
-    preferred: Math.min(lineLength, MAXIMUM_LINE_LENGTH) + indentLength,
-  };
+type CellWidths = {
+  minimum: number;
+  /** For a table that scrolls anyway: a long text gets longer lines. */
+  scrolling: number;
+  preferred: number;
+};
+
+const getCharacterWidth = (character: string) => {
+  if (/[mwMW%œŒ…]/.test(character)) {
+    return WIDE_CHARACTER_WIDTH;
+  }
+  if (/[fijltI.,:;'’()/\s]/.test(character)) {
+    return NARROW_CHARACTER_WIDTH;
+  }
+  return /[A-ZÀ-Ý]/.test(character) ? CAPITAL_WIDTH : CHARACTER_WIDTH;
 };
 
 export const sumWidths = (widths: number[]): number =>
   widths.reduce((total, width) => total + width, 0);
+
+const getMaximumWidth = (texts: string[]) =>
+  Math.max(0, ...texts.map(text => sumWidths([...text].map(getCharacterWidth))));
+
+const measureCell = ({ blocks }: TableCell): CellWidths => {
+  const lines = collectTextBlocks(blocks).flatMap(block => block.text.split('\n'));
+  const hasList = blocks.some(block => block.kind === 'list');
+  const hasIllustration = blocks.some(block => block.kind === 'illustration');
+  const extraWidth = SAFETY_MARGIN_WIDTH + (hasList ? LIST_INDENT_WIDTH : 0);
+  const lineWidth = getMaximumWidth(lines);
+  const unbreakableWidth = Math.max(
+    getMaximumWidth(lines.flatMap(line => line.split(' '))),
+    hasIllustration ? ILLUSTRATION_WIDTH : 0,
+  );
+  const getWidth = (lineLimit: number) =>
+    Math.max(unbreakableWidth, Math.min(lineWidth, lineLimit)) + extraWidth;
+  // The square root is the width at which the text is about as wide as it is tall.
+  const squareWidth = Math.sqrt(getMaximumWidth([lines.join(' ')]) * LINE_HEIGHT);
+  return {
+    minimum: getWidth(NARROW_LINE_WIDTH),
+    scrolling: getWidth(Math.min(squareWidth, PROSE_LINE_WIDTH)),
+    preferred: getWidth(MAXIMUM_LINE_WIDTH),
+  };
+};
 
 /**
  * Returns column widths that fill `availableWidth`, or exceed it when the words would not fit. The
@@ -37,11 +71,11 @@ export const getColumnWidths = (
 ): number[] => {
   const cells = [...new Set(table.rows.flat())]
     .sort((first, second) => first.columnSpan - second.columnSpan)
-    .map(cell => ({ ...cell, lengths: measureCell(cell) }));
+    .map(cell => ({ ...cell, textWidths: measureCell(cell) }));
 
-  const computeWidths = (lengthKind: keyof CellLengths, initialWidths: number[]) =>
-    cells.reduce((widths, { columnIndex, columnSpan, lengths }) => {
-      const textWidth = lengths[lengthKind] * fontSize * CHARACTER_WIDTH_RATIO;
+  const computeWidths = (widthKind: keyof CellWidths, initialWidths: number[]) =>
+    cells.reduce((widths, { columnIndex, columnSpan, textWidths }) => {
+      const textWidth = textWidths[widthKind] * fontSize;
       const cellWidth = Math.min(textWidth + 2 * CELL_PADDING, availableWidth);
       const endIndex = columnIndex + columnSpan;
       const deficit = Math.max(0, cellWidth - sumWidths(widths.slice(columnIndex, endIndex)));
@@ -52,12 +86,28 @@ export const getColumnWidths = (
 
   const minimumWidths = computeWidths('minimum', new Array<number>(table.columnCount).fill(0));
   const spareWidth = availableWidth - sumWidths(minimumWidths);
-  if (spareWidth <= 0) {
-    return minimumWidths;
+  if (spareWidth < 0) {
+    return computeWidths('scrolling', minimumWidths);
   }
   const weights = computeWidths('preferred', minimumWidths);
   const totalWeight = sumWidths(weights);
   return minimumWidths.map(
     (width, index) => width + (spareWidth * (weights[index] ?? 0)) / totalWeight,
   );
+};
+
+/**
+ * Returns the width of the first column if it can stay in view while the others scroll, else 0. It
+ * usually holds the age or weight that a dose applies to.
+ */
+export const getPinnedWidth = (
+  table: TableBlock,
+  columnWidths: number[],
+  availableWidth: number,
+): number => {
+  const [firstWidth = 0, ...otherWidths] = columnWidths;
+  // A header over the first columns would scroll away, and leave another one above the pinned column.
+  const isSeparable = table.rows.every(cells => cells.length === 1 || cells[0]?.columnSpan === 1);
+  const leavesEnoughWidth = firstWidth + Math.max(firstWidth, ...otherWidths) <= availableWidth;
+  return isSeparable && leavesEnoughWidth ? firstWidth : 0;
 };

@@ -44,6 +44,10 @@ describe('text', () => {
     expect(parseTexts('<p>dose ≥ 1 000 mg</p>')).toEqual(['dose ≥\u00a01\u00a0000\u00a0mg']);
   });
 
+  it('keeps a count on the line of its noun', () => {
+    expect(parseTexts('<p>soit 2 comprimés</p>')).toEqual(['soit 2\u00a0comprimés']);
+  });
+
   it('keeps the text around an illustration in order', () => {
     const html = '<p>Avant <a data-illustration href="https://example.org"></a> après</p>';
     expect(parseBlocks(html, 0)).toMatchObject([

@@ -206,6 +206,18 @@ describe('scrolling', () => {
     expect(getVisibleHitOffset()).toBe(180);
   });
 
+  it('keeps the passage on screen when the text size changes', async () => {
+    const { user } = await openLeaflet();
+    const scrollView = await screen.findByTestId('leaflet-scroll-view');
+    fireEvent.scroll(scrollView, {
+      nativeEvent: { contentOffset: { y: 1000 }, contentSize: { height: 4000 } },
+    });
+    await user.press(screen.getByRole('button', { name: 'Text size' }));
+    await user.press(screen.getByRole('button', { name: 'Larger text' }));
+    fireEvent(scrollView, 'contentSizeChange', 300, 5000);
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1250, animated: false });
+  });
+
   it('keeps the hit above a keyboard that opens', async () => {
     await revealHit();
     await fireLayout('leaflet-scroll-view', 150);

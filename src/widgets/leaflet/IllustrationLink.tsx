@@ -1,4 +1,3 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,10 +22,9 @@ export const IllustrationLink = ({ url }: Props) => {
       style={[styles.link, { backgroundColor: colors.accentTint }]}
     >
       <Icon glyph={ImageIcon} color="accent" size={20} />
-      <AppText variant="small" font="semiBold" color="accent" style={styles.label}>
+      <AppText variant="small" font="semiBold" color="accent">
         {t('illustration')}
       </AppText>
-      <Icon glyph={ExternalLink} color="accent" size={16} />
     </Touchable>
   );
 };
@@ -35,12 +33,10 @@ const styles = StyleSheet.create({
   link: {
     minHeight: metrics.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    gap: 8,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: 14,
   },
-  label: { flexGrow: 1, flexBasis: 100 },
 });

@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useMemo, useReducer, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Leaflet } from '../../features/api/leafletApi';
 import { useGlossaryTerms } from '../../features/glossary/useGlossaryTerms';
@@ -42,8 +42,12 @@ export const LeafletReader = ({ leaflet, children }: Props) => {
     useWindowDimensions().width - 2 * metrics.pageMargin,
   );
   const textScale = useAppSelector(rootState => selectSettings(rootState).leafletTextScale);
-  const { scrollViewRef, contentRef, viewportHeightRef, scrollToOffset, revealSection, revealHit } =
-    useReaderScroll();
+  const { scrollViewRef, contentRef, scrollViewProps, scrollToOffset, revealSection, revealHit } =
+    useReaderScroll({
+      textScale,
+      // The keyboard has opened, and may cover the hit.
+      onViewportShrink: () => dispatch({ type: 'revealHit' }),
+    });
 
   const readerContext = useMemo(
     () => ({ fontSize: getReadingFontSize(textScale), openTerm: setTermId, revealHit }),
@@ -61,22 +65,10 @@ export const LeafletReader = ({ leaflet, children }: Props) => {
     }
   }, [hasNoHit, scrollToOffset]);
 
-  // The viewport shrinks when the keyboard opens, which can leave the hit under the keyboard.
-  const handleViewportLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    if (layout.height < viewportHeightRef.current) {
-      dispatch({ type: 'revealHit' });
-    }
-    viewportHeightRef.current = layout.height;
-  };
-
   return (
     <KeyboardAvoidingArea>
       <LeafletSearchBar state={state} dispatch={dispatch} />
-      <PageScrollView
-        ref={scrollViewRef}
-        testID="leaflet-scroll-view"
-        onLayout={handleViewportLayout}
-      >
+      <PageScrollView ref={scrollViewRef} testID="leaflet-scroll-view" {...scrollViewProps}>
         <View
           ref={contentRef}
           onLayout={event => setContentWidth(event.nativeEvent.layout.width)}

@@ -1,9 +1,22 @@
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 
-import { CELL_PADDING, getColumnWidths, sumWidths } from '../../features/leaflet/getColumnWidths';
+import {
+  CELL_PADDING,
+  getColumnWidths,
+  getPinnedWidth,
+  sumWidths,
+} from '../../features/leaflet/getColumnWidths';
+import { hasParallelLines } from '../../features/leaflet/hasParallelLines';
 import {
   collectTextBlocks,
   type LeafletBlock,
@@ -16,6 +29,8 @@ import { measureView } from './measureView';
 import { ReaderContext, useReaderContext, type ReaderContextValue } from './ReaderContext';
 
 const BORDER_WIDTH = 1;
+/** How far the table extends into the padding on each side. */
+const OUTSET = 6;
 const TABLE_FONT_RATIO = 0.9;
 
 type Props = {
@@ -34,9 +49,9 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const readerContext = useReaderContext();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const gridRef = useRef<View>(null);
-  const viewportWidth = width - 2 * BORDER_WIDTH;
+  const viewportWidth = width + 2 * OUTSET - 2 * BORDER_WIDTH;
   // A table of one column is a framed warning, which keeps the paragraph size.
   const fontSize = readerContext.fontSize * (table.columnCount > 1 ? TABLE_FONT_RATIO : 1);
 
@@ -45,6 +60,11 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
     [table, viewportWidth, fontSize, fontScale],
   );
   const isScrollable = sumWidths(columnWidths) > viewportWidth + 1;
+  const pinnedWidth = isScrollable ? getPinnedWidth(table, columnWidths, viewportWidth) : 0;
+
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
 
   const tableContext = useMemo(
     (): ReaderContextValue => ({
@@ -53,13 +73,16 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
       async revealHit(locator) {
         const frame = await measureView(locator, gridRef.current);
         if (frame) {
-          const x = Math.max(0, frame.x + frame.width + CELL_PADDING - viewportWidth);
+          const x = Math.max(
+            0,
+            frame.x + frame.width + CELL_PADDING + BORDER_WIDTH - viewportWidth,
+          );
           scrollViewRef.current?.scrollTo({ x, animated: false });
         }
         await readerContext.revealHit(locator);
       },
     }),
-    [readerContext, fontSize, viewportWidth],
+    [readerContext, fontSize, viewportWidth, scrollViewRef],
   );
 
   // A cell that spans rows is drawn as one slice per row, with no border between its slices. Rows
@@ -67,11 +90,16 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
   const renderCell = (cell: TableCell, rowIndex: number) => {
     const { columnIndex, columnSpan } = cell;
     const cellWidth = sumWidths(columnWidths.slice(columnIndex, columnIndex + columnSpan));
-    // A line never needs sideways scrolling, even in a cell that spans the whole table.
-    const textWidth = Math.min(cellWidth, viewportWidth) - 2 * CELL_PADDING;
+    const isWholeRow = columnSpan === table.columnCount;
+    const isPinned =
+      (isScrollable && isWholeRow) || (pinnedWidth > 0 && columnIndex + columnSpan === 1);
+    // A line never needs sideways scrolling, even in a cell that spans several columns.
+    const visibleWidth = columnIndex === 0 ? viewportWidth : viewportWidth - pinnedWidth;
+    const textWidth = Math.min(cellWidth, visibleWidth) - 2 * CELL_PADDING - BORDER_WIDTH;
     const isFirstSlice = rowIndex === cell.rowIndex;
+    const CellView = isPinned ? Animated.View : View;
     return (
-      <View
+      <CellView
         key={columnIndex}
         role={cell.isHeader ? 'columnheader' : 'cell'}
         accessible={!isFirstSlice}
@@ -80,23 +108,29 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
         style={[
           styles.cell,
           { width: cellWidth, borderColor: colors.tableBorder },
-          columnIndex > 0 && styles.leftBorder,
+          columnIndex + columnSpan < table.columnCount && styles.rightBorder,
           isFirstSlice && rowIndex > 0 && styles.topBorder,
-          cell.isHeader && { backgroundColor: colors.surfaceMuted },
+          { backgroundColor: cell.isHeader ? colors.surfaceMuted : colors.surface },
+          isPinned && [styles.pinned, { boxShadow: `3px 0 0 ${colors.shadow}` }, pinnedStyle],
         ]}
       >
         {isFirstSlice && (
           <View style={{ width: textWidth }}>{renderBlocks(cell.blocks, textWidth)}</View>
         )}
-      </View>
+      </CellView>
     );
   };
 
   return (
     <View style={styles.container}>
+      {hasParallelLines(table) && (
+        <Chip icon={TriangleAlert} tone="warning" label={t('tableAlignmentWarning')} />
+      )}
       {isScrollable && <Chip icon={MoveHorizontal} tone="accent" label={t('tableScrollHint')} />}
       <View style={[styles.frame, { borderColor: colors.tableBorder }]}>
-        <ScrollView
+        <Animated.ScrollView
+          onScroll={handleScroll}
+          bounces={false}
           ref={scrollViewRef}
           horizontal
           scrollEnabled={isScrollable}
@@ -113,17 +147,18 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
               ))}
             </View>
           </ReaderContext>
-        </ScrollView>
+        </Animated.ScrollView>
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'flex-start', gap: 8, marginVertical: 4 },
+  container: { alignItems: 'flex-start', gap: 8, marginVertical: 4, marginHorizontal: -OUTSET },
   frame: { alignSelf: 'stretch', overflow: 'hidden', borderWidth: BORDER_WIDTH, borderRadius: 12 },
   row: { flexDirection: 'row' },
   cell: { padding: CELL_PADDING },
-  leftBorder: { borderLeftWidth: BORDER_WIDTH },
+  pinned: { zIndex: 1 },
+  rightBorder: { borderRightWidth: BORDER_WIDTH },
   topBorder: { borderTopWidth: BORDER_WIDTH },
 });

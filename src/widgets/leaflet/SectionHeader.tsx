@@ -8,7 +8,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Target from 'lucide-react-native/icons/target';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LEAFLET_SECTION_KEYS } from '../../../server/contract/leafletFormat';
 import type { DocumentSectionKey } from '../../features/leaflet/leafletDocument';
@@ -22,6 +22,10 @@ import { useReaderContext } from './ReaderContext';
 import { getRoleStyle } from './readingStyles';
 
 export const SECTION_HEADER_HEIGHT = 64;
+
+// At 320 points wide, "Conservation" fits on a line up to these font sizes.
+const MAXIMUM_FONT_SIZE_WITH_ICON = 22;
+const MAXIMUM_FONT_SIZE = 29;
 
 const SECTION_ICONS: Record<DocumentSectionKey, IconGlyph> = {
   introduction: Info,
@@ -39,6 +43,7 @@ export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) 
   const { t } = useTranslation('leaflet');
   const { colors } = useTheme();
   const { fontSize } = useReaderContext();
+  const hasIcon = fontSize * useWindowDimensions().fontScale <= MAXIMUM_FONT_SIZE_WITH_ICON;
   const title = t(`section.${sectionKey}`);
   // The official text refers to its sections by number, as in "voir rubrique 4".
   const sectionNumber = LEAFLET_SECTION_KEYS.findIndex(key => key === sectionKey) + 1;
@@ -53,14 +58,18 @@ export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) 
       onPress={onPress}
       style={styles.header}
     >
-      <IconTile icon={SECTION_ICONS[sectionKey]} />
+      {hasIcon && <IconTile icon={SECTION_ICONS[sectionKey]} />}
       <View style={styles.titles}>
         {numberLabel !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {numberLabel}
           </AppText>
         )}
-        <AppText font="semiBold" style={getRoleStyle('subheading', fontSize)}>
+        <AppText
+          font="semiBold"
+          maxFontSizeMultiplier={MAXIMUM_FONT_SIZE / fontSize}
+          style={getRoleStyle('subheading', fontSize)}
+        >
           {title}
         </AppText>
       </View>
@@ -85,7 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 10,
   },
-  titles: { flex: 1, marginLeft: 2 },
+  titles: { flex: 1, marginLeft: 4 },
   badge: {
     minWidth: 26,
     alignItems: 'center',
