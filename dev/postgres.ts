@@ -49,11 +49,12 @@ export const ensureDatabase = async (): Promise<void> => {
   }
 };
 
+/** Close every connection to the database before dropping it. */
 export const createTemporaryDatabase = async () => {
   const databaseName = `noticlair_temporary_${randomBytes(6).toString('hex')}`;
   await runMaintenanceStatement(`CREATE DATABASE ${databaseName}`);
   return {
     url: replaceDatabaseName(databaseName),
-    dropDatabase: () => runMaintenanceStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`),
+    dropDatabase: () => runMaintenanceStatement(`DROP DATABASE ${databaseName}`),
   };
 };

@@ -21,15 +21,17 @@ export const stopProcess = async (child: ChildProcess): Promise<void> => {
   }
 };
 
+type ScriptOptions = { databaseUrl: string; isQuiet?: boolean; environment?: NodeJS.ProcessEnv };
+
 /** Runs one of the server's npm scripts to its end. Its errors always reach the terminal. */
 export const runServerScript = async (
   scriptArguments: [scriptName: string, ...options: string[]],
-  { databaseUrl, isQuiet }: { databaseUrl: string; isQuiet?: boolean },
+  { databaseUrl, isQuiet, environment }: ScriptOptions,
 ): Promise<void> => {
   const [scriptName, ...options] = scriptArguments;
   const child = spawn('npm', ['run', '--silent', scriptName, '--', ...options], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: databaseUrl },
+    env: { ...process.env, ...environment, DATABASE_URL: databaseUrl },
     stdio: ['ignore', isQuiet ? 'ignore' : 'inherit', 'inherit'],
   });
   const [exitCode] = await once(child, 'exit');

@@ -90,6 +90,8 @@ export const Sheet = ({ isOpen, onClose, title, caption, icon, tone, children }:
         <BottomSheet
           onClose={onClose}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={insets.top + 24}
           animationConfigs={{ duration: metrics.animationDuration }}
           backdropComponent={SheetBackdrop}
