@@ -44,11 +44,11 @@ export const createTestCamera = () => {
       return camera.permission;
     }),
     openSystemSettings: jest.fn(async () => {}),
-    /** Delivers one frame, as a real camera does only while it is active. */
-    readCode(rawValue: string) {
+    /** Delivers frames before the next render, as a real camera does only while it is active. */
+    readCode(...rawValues: string[]) {
       act(() => {
         if (camera.viewProps?.isActive) {
-          camera.viewProps.onCodeRead(rawValue);
+          rawValues.forEach(camera.viewProps.onCodeRead);
         }
       });
     },

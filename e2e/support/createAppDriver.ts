@@ -2,7 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { toBuffer } from 'bwip-js/node';
 
 import { CONTROLS_KEY, type DeviceControls } from '../../dev/preview/previewProtocol';
-import { createI18n, type Language } from '../../src/features/localisation/createI18n';
+import { createI18n } from '../../src/features/localisation/createI18n';
+import type { Language } from '../../src/features/settings/settingsSlice';
 import type { Backend } from './startBackend';
 
 const API_PATTERN = '**/api/**';

@@ -3,12 +3,11 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import type { Language } from '../settings/settingsSlice';
 import { enResources } from './en';
 import { frResources } from './fr';
 
 const resources = { en: enResources, fr: frResources satisfies typeof enResources };
-
-export type Language = keyof typeof resources;
 
 export const createI18n = (language: Language): i18n => {
   const instance = createInstance();

@@ -50,6 +50,7 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
       )}
       <View style={styles.fill}>
         <PageScrollView
+          testID="medication-detail"
           ref={scrollViewRef}
           contentContainerStyle={[styles.content, !goBack && styles.withoutHeader]}
           {...scrollViewProps}

@@ -13,6 +13,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { IconTile } from '../../shared/ui/IconTile';
 import { Logo } from '../../shared/ui/Logo';
+import { MediaRow } from '../../shared/ui/MediaRow';
 
 const STATEMENTS = [
   { key: 'advice', icon: Stethoscope },
@@ -43,17 +44,19 @@ export const DisclaimerScreen = () => {
         </View>
         <View style={[styles.body, { paddingBottom: bottom + metrics.cardPadding }]}>
           {STATEMENTS.map(({ key, icon }) => (
-            <View key={key} style={styles.statement}>
-              <IconTile icon={icon} />
-              <View style={styles.statementText}>
-                <AppText role="heading" variant="label">
-                  {t(`disclaimer.${key}.title`)}
-                </AppText>
-                <AppText variant="small" color="textSecondary">
-                  {t(`disclaimer.${key}.message`)}
-                </AppText>
-              </View>
-            </View>
+            <MediaRow
+              key={key}
+              isTopAligned
+              leading={<IconTile icon={icon} />}
+              style={styles.statement}
+            >
+              <AppText role="heading" variant="label">
+                {t(`disclaimer.${key}.title`)}
+              </AppText>
+              <AppText variant="small" color="textSecondary">
+                {t(`disclaimer.${key}.message`)}
+              </AppText>
+            </MediaRow>
           ))}
           <Button
             label={t('disclaimer.accept')}
@@ -79,7 +82,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: metrics.cardRadius,
   },
   body: { ...pageColumn, maxWidth: 520, gap: 24, paddingTop: 32 },
-  statement: { flexDirection: 'row', gap: 14, paddingHorizontal: 12 },
-  statementText: { flex: 1, gap: 2 },
+  statement: { gap: 14, paddingHorizontal: 12 },
   button: { marginTop: 16 },
 });

@@ -6,6 +6,7 @@ import { metrics } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
+import { MediaRow } from './MediaRow';
 
 type Props = {
   icon: IconGlyph;
@@ -20,8 +21,11 @@ export const Notice = ({ icon, tone = 'accent', title, message, children }: Prop
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon glyph={icon} color={foreground} />
+    <MediaRow
+      isTopAligned
+      leading={<Icon glyph={icon} color={foreground} />}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
       <View style={styles.content}>
         {title !== undefined && (
           <AppText role="heading" variant="label" color={foreground}>
@@ -31,11 +35,11 @@ export const Notice = ({ icon, tone = 'accent', title, message, children }: Prop
         {message !== undefined && <AppText variant="small">{message}</AppText>}
         {children}
       </View>
-    </View>
+    </MediaRow>
   );
 };
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 12, padding: 16, borderRadius: metrics.innerRadius },
-  content: { flex: 1, gap: 2 },
+  notice: { padding: 16, borderRadius: metrics.innerRadius },
+  content: { gap: 2 },
 });

@@ -1,9 +1,9 @@
 import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { AppState } from 'react-native';
 
 import { installFakeClock, setClock } from '../../../test/installFakeClock';
 import { renderApp } from '../../../test/renderApp';
+import { setAppState } from '../../../test/setAppState';
 
 const REFRESH_FAILED = /^The database could not be updated/;
 const OUTDATED = 'Alerts may be out of date';
@@ -32,15 +32,10 @@ describe('CatalogNotices', () => {
 
   it('reports a check that fails on return to the foreground', async () => {
     installFakeClock('2027-01-04 09:00');
-    AppState.addEventListener.mockClear();
     await renderOffline(0);
     setClock('2027-01-05 09:01');
 
-    await act(async () => {
-      AppState.addEventListener.mock.calls
-        .filter(([eventName]) => eventName === 'change')
-        .forEach(([, listener]) => listener('active'));
-    });
+    await setAppState('active');
 
     expect(screen.getByText(REFRESH_FAILED)).toBeOnTheScreen();
   });

@@ -42,7 +42,13 @@ export const HomeHeader = ({ isSearchEnabled }: Props) => {
             onPress={() => openRoute({ name: 'Settings' })}
           />
         </View>
-        <AppText role="heading" variant="display" color="onHeader" style={styles.question}>
+        <AppText
+          role="heading"
+          variant="display"
+          color="onHeader"
+          maxFontSizeMultiplier={1.5}
+          style={styles.question}
+        >
           {t('question')}
         </AppText>
         <Touchable

@@ -8,6 +8,7 @@ import { metrics } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeContext';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
+import { MediaRow } from '../../shared/ui/MediaRow';
 import { Touchable } from '../../shared/ui/Touchable';
 
 export const ScanCard = () => {
@@ -25,18 +26,21 @@ export const ScanCard = () => {
         aria-label={t('scan')}
         accessibilityHint={t('scanHint')}
         onPress={() => openRoute({ name: 'Scanner' })}
-        style={styles.button}
       >
-        <View style={[styles.tile, { backgroundColor: colors.accent }]}>
-          <Icon glyph={ScanBarcode} color="onAccent" size={38} />
-        </View>
-        <View style={styles.labels}>
+        <MediaRow
+          leading={
+            <View style={[styles.tile, { backgroundColor: colors.accent }]}>
+              <Icon glyph={ScanBarcode} color="onAccent" size={38} />
+            </View>
+          }
+          trailing={<Icon glyph={ChevronRight} color="accent" size={24} />}
+          style={styles.content}
+        >
           <AppText variant="title">{t('scan')}</AppText>
           <AppText variant="small" color="textSecondary">
             {t('scanHint')}
           </AppText>
-        </View>
-        <Icon glyph={ChevronRight} color="accent" size={24} />
+        </MediaRow>
       </Touchable>
     </View>
   );
@@ -44,7 +48,6 @@ export const ScanCard = () => {
 
 const styles = StyleSheet.create({
   card: { borderRadius: metrics.cardRadius },
-  button: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 16 },
+  content: { gap: 16, padding: 16 },
   tile: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center', borderRadius: 24 },
-  labels: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../shared/theme/ThemeContext';
 import { Icon } from '../../shared/ui/Icon';
+import { MediaRow } from '../../shared/ui/MediaRow';
 import { Touchable } from '../../shared/ui/Touchable';
 
 export type RowInteractionProps = Pick<
@@ -37,22 +38,17 @@ export const MedicationRowLayout = ({
         style={styles.row}
         {...touchableProps}
       >
-        {badge}
-        <View style={styles.content}>{children}</View>
-        <Icon glyph={ChevronRight} color="textSecondary" size={20} />
+        <MediaRow
+          leading={badge}
+          trailing={<Icon glyph={ChevronRight} color="textSecondary" size={20} />}
+        >
+          {children}
+        </MediaRow>
       </Touchable>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingLeft: 16,
-    paddingRight: 14,
-    paddingVertical: 14,
-  },
-  content: { flex: 1 },
+  row: { paddingLeft: 16, paddingRight: 14, paddingVertical: 14 },
 });
