@@ -115,6 +115,15 @@ describe('caching', () => {
     await (await serveCatalog()).head(path).expect('Cache-Control', cacheControl);
   });
 
+  it('answers 304 to a conditional request that bypasses caches', async () => {
+    const api = await serveCatalog();
+    const { headers } = await api.head(LEAFLET_PATH);
+    await api
+      .get(LEAFLET_PATH)
+      .set({ 'If-None-Match': headers.etag, 'Cache-Control': 'no-cache' })
+      .expect(304);
+  });
+
   it('varies a compressed response by Accept-Encoding', async () => {
     await (await serveCatalog()).get(LEAFLET_PATH).expect('Vary', 'Accept-Encoding');
   });

@@ -23,6 +23,13 @@ const parseInput = <Output>(schema: z.ZodType<Output>, input: unknown): Output =
 export const createRouter = (store: CatalogStore, limitRate: RequestHandler): Router => {
   const router = Router();
 
+  // `fetch` adds `Cache-Control: no-cache` to a conditional request. The header addresses caches,
+  // but Express would take it as a reason to ignore `If-None-Match`.
+  router.use((request, _response, next) => {
+    delete request.headers['cache-control'];
+    next();
+  });
+
   router.get('/leaflets/:cis', limitRate, async (request, response) => {
     const { cis } = parseInput(leafletParametersSchema, request.params);
     const leaflet = await store.getLeaflet(cis);
