@@ -115,7 +115,8 @@ export const up = async (database: Kysely<unknown>): Promise<void> => {
 
     CREATE TABLE leaflet_document (
       hash text PRIMARY KEY,
-      updated_at date NOT NULL,
+      -- Text, so that one leaflet dated in the year 0000 cannot abort the import.
+      updated_at text NOT NULL,
       source_url text NOT NULL,
       uses_excerpt text NOT NULL,
       gzipped_bytes bytea NOT NULL

@@ -109,6 +109,18 @@ it('rejects a file above the size limit without parsing it', async () => {
   });
 });
 
+it.each([
+  ['a NUL character', createLeafletHtml('Indiqué\0 en cas de &#0; douleur.')],
+  ['a date that does not exist', createLeafletHtml().replace('05/03/2024', '31/02/2024')],
+  ['the year zero', createLeafletHtml().replace('2024', '0000')],
+])('continues after a leaflet with %s, which PostgreSQL cannot store', async (_fault, html) => {
+  const source = createSourceDirectory();
+  source.writeLeaflet(CIS, html);
+  source.writeLeaflet(OTHER_CIS);
+  await runImport(source);
+  expect(await selectPublishedCisCodes()).toContain(OTHER_CIS);
+});
+
 it('rejects an unreadable file', async () => {
   const source = createSourceDirectory();
   mkdirSync(source.resolvePath(`leaflets/${CIS}.html`), { recursive: true });
