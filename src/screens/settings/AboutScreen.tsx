@@ -1,4 +1,5 @@
 import Gift from 'lucide-react-native/icons/gift';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
 import Scale from 'lucide-react-native/icons/scale';
 import Server from 'lucide-react-native/icons/server';
@@ -6,7 +7,9 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 
 import { useBackAction } from '../../features/navigation/useBackAction';
+import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { CardHeader } from '../../shared/ui/CardHeader';
 import { PageScrollView } from '../../shared/ui/PageScrollView';
@@ -24,6 +27,7 @@ const STATEMENTS = [
 export const AboutScreen = () => {
   const { t } = useTranslation('settings');
   const goBack = useBackAction();
+  const openRoute = useOpenRoute();
   return (
     <Screen>
       <ScreenHeader title={t('links.About')} onBack={goBack} />
@@ -34,6 +38,12 @@ export const AboutScreen = () => {
             <AppText>{t(`about.${key}.message`)}</AppText>
           </Card>
         ))}
+        <Button
+          variant="secondary"
+          icon={Landmark}
+          label={t('links.Sources')}
+          onPress={() => openRoute({ name: 'Sources' })}
+        />
       </PageScrollView>
     </Screen>
   );

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 8,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   leadingTitle: { marginLeft: 8 },
 });
