@@ -6,6 +6,8 @@ import { isDeepStrictEqual, parseArgs } from 'node:util';
 import axios from 'axios';
 import * as z from 'zod';
 
+import { runScript } from '../dev/runScript';
+import { resolveCallerPath } from '../server/src/commands/resolveCallerPath';
 import { parseBarcode } from '../src/features/barcode/parseBarcode';
 import { findMedicationSummary } from '../src/features/medication/medicationSummary';
 import { searchMedications } from '../src/features/search/searchMedications';
@@ -97,7 +99,7 @@ const checkRating = (
 };
 
 const readCases = <Case>(directory: string, fileName: string, caseSchema: z.ZodType<Case>) => {
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', directory, fileName);
+  const filePath = resolveCallerPath(path.join(directory, fileName));
   const result = z
     .array(caseSchema)
     .min(1)
@@ -137,7 +139,4 @@ const checkCases = async () => {
   process.exitCode = passedCount === results.length ? 0 : 1;
 };
 
-checkCases().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(checkCases);

@@ -13,15 +13,15 @@ const DOTTED_THOUSANDS_PATTERN = new RegExp(`^${DOTTED_THOUSANDS}$`);
 
 const WORD_PATTERN = new RegExp(
   [
-    `[${LETTERS}][${LETTERS}${IGNORED}]*`,
+    `[${LETTERS}][${IGNORED}${LETTERS}]*`,
     DOTTED_THOUSANDS,
     `(?:\\b${SPACED_THOUSANDS}|\\d+)(?:[.,]\\d+)?`,
     `[${SCRIPT_DIGITS}]+`,
-    `[^${LETTERS}${IGNORED}${SEPARATORS}${SCRIPT_DIGITS}\\d]+`,
+    `[^${IGNORED}${LETTERS}${SEPARATORS}${SCRIPT_DIGITS}\\d]+`,
   ].join('|'),
   'g',
 );
-const FOLDABLE_PATTERN = new RegExp(`[${LETTERS}${IGNORED}${SCRIPT_DIGITS}]`);
+const FOLDABLE_PATTERN = new RegExp(`[${IGNORED}${LETTERS}${SCRIPT_DIGITS}]`);
 const IGNORED_PATTERN = new RegExp(`[${IGNORED}]`, 'g');
 
 /** Normalised text, with the source range of each of its UTF-16 code units. */
