@@ -23,6 +23,10 @@ export const useOpenRoute = () => {
     (target: RouteTarget) =>
       navigation.dispatch(state => {
         const callerIndex = state.routes.findIndex(route => route.key === callerKey);
+        // A native callback can outlive its screen. Without the caller, the stack would lose its root.
+        if (callerIndex === -1) {
+          return CommonActions.reset(state);
+        }
         const routesUpToCaller = state.routes.slice(0, callerIndex + 1);
         // List routes precede all detail routes, and each occurs once.
         const keptRoutes = isListRoute(target)

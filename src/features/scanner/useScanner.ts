@@ -29,11 +29,8 @@ export const useScanner = (database: Database) => {
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
-  useEffect(() => {
-    if (!isActive) {
-      readFilter.pause();
-    }
-  }, [isActive, readFilter]);
+  // A cleanup, because the decoder can also deliver a read after the scanner has unmounted.
+  useEffect(() => (isActive ? readFilter.pause : undefined), [isActive, readFilter]);
 
   // Reading continues under a failure: a box can carry another barcode beside the medicine's.
   const handleCodeRead = (rawValue: string) => {
