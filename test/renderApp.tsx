@@ -25,7 +25,8 @@ export const renderApp = async ({ prepare, ...options }: Options = {}) => {
 
   const restartApp = async () => {
     view.unmount();
-    view = await mountApp(device.services);
+    // A new process has new services, over the same storage.
+    view = await mountApp({ ...device.services });
   };
   return { ...device, user: userEvent.setup(), restartApp };
 };

@@ -1,3 +1,5 @@
+import { nanoid } from '@reduxjs/toolkit';
+
 import { CATALOG_FORMAT_VERSION } from '../../../server/contract/catalogSchema';
 import type { AppServices, Database, FileStore } from '../../shared/services/AppServices';
 import { API_TIMEOUT_MS } from '../api/apiClient';
@@ -6,7 +8,6 @@ import { CatalogUpdateError } from './CatalogUpdateError';
 
 // Cached leaflets share the directory, so only names with this prefix belong to the catalog.
 const FILE_PREFIX = 'catalog-';
-export const TEMPORARY_FILE_NAME = `${FILE_PREFIX}download.tmp`;
 
 /** A restored server can reuse a version number, so the name also holds part of the checksum. */
 export const getCatalogFileName = ({ version, checksum }: CatalogMeta): string =>
@@ -57,11 +58,16 @@ export const openCatalogFile = async (
   }
 };
 
-/** Aborts after `API_TIMEOUT_MS` without progress, or once the file exceeds `sizeBytes`. */
+/**
+ * Resolves with the file's name. Aborts after `API_TIMEOUT_MS` without progress, or once the file
+ * exceeds `sizeBytes`.
+ */
 export const downloadTemporaryFile = async (
   fileStore: FileStore,
   request: { url: string; sizeBytes: number; onPercentChange(percent: number): void },
-): Promise<void> => {
+): Promise<string> => {
+  // On Android, an aborted download still truncates its file when its response arrives.
+  const fileName = `${FILE_PREFIX}${nanoid()}.tmp`;
   const controller = new AbortController();
   const abortDownload = () => controller.abort();
   let stallTimer = setTimeout(abortDownload, API_TIMEOUT_MS);
@@ -89,13 +95,14 @@ export const downloadTemporaryFile = async (
   try {
     const { statusCode } = await fileStore.downloadFile({
       url: request.url,
-      fileName: TEMPORARY_FILE_NAME,
+      fileName,
       signal: controller.signal,
       onProgress: handleProgress,
     });
     if (statusCode !== 200) {
       throw new CatalogUpdateError('server', `GET ${request.url} returned status ${statusCode}.`);
     }
+    return fileName;
   } finally {
     isSettled = true;
     clearTimeout(stallTimer);

@@ -9,7 +9,6 @@ import {
   downloadTemporaryFile,
   getCatalogFileName,
   openCatalogFile,
-  TEMPORARY_FILE_NAME,
   verifyChecksum,
 } from './catalogFiles';
 import {
@@ -45,7 +44,7 @@ const installCatalog =
     reportProgress(0);
     await deleteLeftovers();
     try {
-      await runUpdateStep('download', () =>
+      const temporaryFileName = await runUpdateStep('download', () =>
         downloadTemporaryFile(fileStore, {
           url: getCatalogDownloadUrl(apiClient, meta),
           sizeBytes: meta.sizeBytes,
@@ -53,9 +52,9 @@ const installCatalog =
         }),
       );
       await runUpdateStep('invalidFile', () =>
-        verifyChecksum(fileStore, TEMPORARY_FILE_NAME, meta.checksum),
+        verifyChecksum(fileStore, temporaryFileName, meta.checksum),
       );
-      await fileStore.moveFile(TEMPORARY_FILE_NAME, fileName);
+      await fileStore.moveFile(temporaryFileName, fileName);
       const database = await runUpdateStep('invalidFile', () =>
         openCatalogFile(services, fileName),
       );
@@ -117,14 +116,11 @@ export const updateCatalogIfDue = (): AppThunk<Promise<void>> => async (dispatch
   }
 };
 
-/** Opens the installed catalog, deletes what an interrupted update left, then checks if due. */
-export const startCatalog =
+/** Also deletes what an interrupted update left. */
+const openInstalledCatalog =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { services, catalogConnection }) => {
-    const { startUp, installed } = selectCatalog(getState());
-    if (startUp !== 'pending') {
-      return;
-    }
+    const { installed } = selectCatalog(getState());
     dispatch(beginStartUp());
     // SQLite has no page checksums, so only the file's checksum detects a damaged value.
     const database =
@@ -137,5 +133,12 @@ export const startCatalog =
     }
     await deleteUnusedFiles(services.fileStore, installed?.fileName);
     dispatch(finishStartUp({ isOpen: database !== null }));
-    await dispatch(updateCatalogIfDue());
   };
+
+/** Opens the installed catalog, once per store, then checks the server if a check is due. */
+export const startCatalog = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  if (selectCatalog(getState()).startUp === 'pending') {
+    await dispatch(openInstalledCatalog());
+  }
+  await dispatch(updateCatalogIfDue());
+};

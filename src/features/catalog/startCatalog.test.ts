@@ -104,6 +104,16 @@ describe('the 24-hour check', () => {
     expect(api.requestedPaths).toEqual(['/catalog/meta']);
   });
 
+  it('runs when the app is mounted again in the same process', async () => {
+    const { api, services } = await createTestDevice();
+    const { store } = await launchStore(services);
+    setClock('2027-01-06 08:00');
+
+    await store.dispatch(startCatalog());
+
+    expect(api.requestedPaths).toEqual(['/catalog/meta']);
+  });
+
   it('does not count a check whose download failed', async () => {
     const { api, services, publishCatalog } = await createTestDevice();
     await publishCatalog({ dataset: [] });

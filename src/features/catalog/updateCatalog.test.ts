@@ -119,6 +119,22 @@ describe('updateCatalog', () => {
 
     expect(getUpdate()).toEqual({ status: 'updated' });
   });
+
+  it('succeeds although an aborted download truncates its file during the retry', async () => {
+    const { services, getUpdate, runUpdate } = await launchBeforeUpdate();
+    const { downloadFile, files } = services.fileStore;
+    const downloadSpy = jest.spyOn(services.fileStore, 'downloadFile');
+    downloadSpy.mockRejectedValueOnce(new Error('The download was aborted.'));
+    await runUpdate();
+    const [abortedRequest] = downloadSpy.mock.lastCall;
+    downloadSpy.mockImplementationOnce(request =>
+      downloadFile(request).finally(() => files.set(abortedRequest.fileName, new Uint8Array())),
+    );
+
+    await runUpdate();
+
+    expect(getUpdate()).toEqual({ status: 'updated' });
+  });
 });
 
 describe('a failed update keeps the installed catalog and leaves no file', () => {
