@@ -109,6 +109,17 @@ describe('network', () => {
 
     expect(listener).toHaveBeenCalledWith(false);
   });
+
+  it('does not notify a subscriber when only the details of a connection change', () => {
+    const listener = jest.fn();
+    createServices().network.subscribe(listener);
+    const [emitState] = NetInfo.addEventListener.mock.lastCall;
+
+    emitState({ isConnected: true, details: { strength: 80 } });
+    emitState({ isConnected: true, details: { strength: 40 } });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('camera permission', () => {

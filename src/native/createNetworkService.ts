@@ -12,6 +12,16 @@ export const createNetworkService = (): NetworkService => {
   return {
     // fetch() returns a cached state, which is stale after a change in the background on iOS.
     isConnected: async () => isStateConnected(await NetInfo.refresh()),
-    subscribe: listener => NetInfo.addEventListener(state => listener(isStateConnected(state))),
+    // NetInfo also emits at each refresh() and when the signal strength changes. Each event would
+    // repeat a failed catalog download.
+    subscribe(listener) {
+      let wasConnected: boolean | undefined;
+      return NetInfo.addEventListener(state => {
+        if (isStateConnected(state) !== wasConnected) {
+          wasConnected = isStateConnected(state);
+          listener(wasConnected);
+        }
+      });
+    },
   };
 };
