@@ -12,6 +12,11 @@ beforeEach(() => {
   jest.mocked(Linking.openURL).mockClear().mockResolvedValue(undefined);
 });
 
+// The test renderer's views have no native tag, and the bottom sheet registers its scroll view by it.
+Object.defineProperty(require('react-native'), 'findNodeHandle', {
+  value: (view: unknown) => (view ? 1 : null),
+});
+
 // The automatic cleanup yields first, which lets timers update a finished test's screen.
 afterEach(cleanupAsync);
 

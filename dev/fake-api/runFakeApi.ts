@@ -2,6 +2,7 @@ import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
 import { createTestCatalogFile } from '../../test/createTestCatalog';
+import { runScript } from '../runScript';
 import { sampleCatalogRows, sampleLeaflets } from './sampleContent';
 import { FAKE_API_MODES, type FakeApiMode, startFakeApi } from './startFakeApi';
 
@@ -43,7 +44,4 @@ const runFakeApi = async () => {
   });
 };
 
-runFakeApi().catch((error: unknown) => {
-  console.error(String(error));
-  process.exitCode = 1;
-});
+runScript(runFakeApi);

@@ -7,6 +7,7 @@ import {
   createPresentationRow,
   TEST_CIS,
 } from '../../test/createTestCatalog';
+import { createLeafletRow } from '../../test/createTestLeaflet';
 
 // Every medication and text in this file is invented.
 
@@ -46,10 +47,5 @@ export const sampleCatalogRows: Partial<CatalogRows> = {
   ],
   presentation: [createPresentationRow()],
   evaluation: [createEvaluationRow()],
-  leaflet: sampleLeaflets.map(({ cis, updatedAt, sourceUrl }) => ({
-    cis,
-    updated_at: updatedAt,
-    source_url: sourceUrl,
-    uses_excerpt: '',
-  })),
+  leaflet: sampleLeaflets.map(createLeafletRow),
 };

@@ -49,6 +49,9 @@ export const saveUserData =
     }
   };
 
+// Walking 500 history entries on each action would slow development builds. Immer freezes them.
+const DEVELOPMENT_CHECK_OPTIONS = { ignoredPaths: ['history'], warnAfter: 128 };
+
 export const createAppStore = (
   services: AppServices,
   catalogConnection = createCatalogConnection(),
@@ -73,7 +76,12 @@ export const createAppStore = (
         hasDamagedData: history.isDamaged || favourites.isDamaged,
       },
     },
-    middleware: getDefaultMiddleware => getDefaultMiddleware({ thunk: { extraArgument } }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: DEVELOPMENT_CHECK_OPTIONS,
+      }),
   });
   store.subscribe(() => store.dispatch(saveUserData()));
   return store;
