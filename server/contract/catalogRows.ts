@@ -137,6 +137,8 @@ export type AvoidEntryRow = {
 
 export type LeafletRow = {
   cis: string;
+  /** Changes with the leaflet's content, also when a rollback or a new converter keeps its date. */
+  revision: string;
   updated_at: string;
   source_url: string;
   /** Whole opening paragraphs of the Uses section as plain text, one a line; may be empty. */

@@ -89,7 +89,9 @@ export const CATALOG_SCHEMA = `
     cis TEXT PRIMARY KEY, reason_fr TEXT, reason_en TEXT, journal_year INTEGER, source_url TEXT,
     updated_at TEXT
   );
-  CREATE TABLE leaflet (cis TEXT PRIMARY KEY, updated_at TEXT, source_url TEXT, uses_excerpt TEXT);
+  CREATE TABLE leaflet (
+    cis TEXT PRIMARY KEY, revision TEXT, updated_at TEXT, source_url TEXT, uses_excerpt TEXT
+  );
   CREATE TABLE glossary_term (
     id TEXT PRIMARY KEY, term_fr TEXT, term_en TEXT, variants TEXT, definition_fr TEXT,
     definition_en TEXT, see_also TEXT

@@ -1,6 +1,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
 import { MEDICAL_BENEFIT_TERM_ID } from '../contract/catalogRows.ts';
+import type { SourceFormat } from '../src/import/sources/sourceFormats.ts';
 import { copySampleSources } from './sampleSources.ts';
 
 // Parsing the real glossary would take most of each test's time.
@@ -36,8 +37,8 @@ export const INCOMPLETE_LEAFLET_HTML = createLeafletHtml().replace(
 );
 
 /** Copies the sample data, without its leaflets, to a directory that the current test may edit. */
-export const createSourceDirectory = () => {
-  const { sourceDirectory, resolvePath, editFile } = copySampleSources('bdpm');
+export const createSourceDirectory = (format: SourceFormat = 'bdpm') => {
+  const { sourceDirectory, resolvePath, editFile } = copySampleSources(format);
   rmSync(resolvePath('leaflets'), { recursive: true, force: true });
   writeFileSync(resolvePath('content/glossary.yaml'), SHORT_GLOSSARY);
 

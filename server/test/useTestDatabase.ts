@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach } from 'vitest';
 
 import { ENTITY_TABLE_NAMES } from '../src/database/tables.ts';
 import { withSession } from '../src/database/withSession.ts';
+import { importCatalog, type ImportOptions } from '../src/publish/importCatalog.ts';
 import { createTestDatabase } from './createTestDatabase.ts';
 
 /** Gives the calling test file its own database, emptied before each test. */
@@ -32,6 +33,10 @@ export const useTestDatabase = () => {
       return testDatabase.databaseUrl;
     },
     selectRows,
+    runImport: (
+      { sourceDirectory }: { sourceDirectory: string },
+      options?: Partial<ImportOptions>,
+    ) => importCatalog({ databaseUrl: testDatabase.databaseUrl, sourceDirectory, ...options }),
     selectVersionNumbers: async () =>
       (await selectRows('SELECT version FROM catalog_version ORDER BY 1')).map(row => row.version),
   };

@@ -25,6 +25,7 @@ beforeEach(async () => {
         updated_at: '2024-03-05',
         source_url: 'https://example.org',
         uses_excerpt: '',
+        revision: '0a1b2c3d',
       },
     ],
     avoidList: expandAvoidList(avoidList, sources),

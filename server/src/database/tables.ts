@@ -32,7 +32,7 @@ export type Tables = EntityTables & {
   catalog_file: { snapshot_id: number; gzipped_bytes: Buffer };
   catalog_version: { version: number; snapshot_id: number; published_at: Generated<Date> };
   /** A response of `GET /leaflets/{cis}`, shared by the snapshots in which it is unchanged. */
-  leaflet_document: Omit<LeafletRow, 'cis'> & { hash: string; gzipped_bytes: Buffer };
+  leaflet_document: Omit<LeafletRow, 'cis' | 'revision'> & { hash: string; gzipped_bytes: Buffer };
   leaflet: { snapshot_id: number; cis: string; document_hash: string };
   /** The last conversion of each leaflet file. A page without a leaflet has neither result. */
   leaflet_conversion: {

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 
+import initSqlJs from 'sql.js';
 import { expect, it } from 'vitest';
 
 import {
@@ -7,18 +8,16 @@ import {
   createSourceDirectory,
   INCOMPLETE_LEAFLET_HTML,
 } from '../../test/createSourceDirectory.ts';
+import { startTestServer } from '../../test/startTestServer.ts';
 import { useTestDatabase } from '../../test/useTestDatabase.ts';
 import { MAX_LEAFLET_BYTES } from '../import/leaflets/convertLeaflet.ts';
 import { MAX_TOLERATED_REJECTIONS } from './collectLeaflets.ts';
-import { importCatalog } from './importCatalog.ts';
 
 const CIS = '90000001';
 const OTHER_CIS = '90000002';
 
 const database = useTestDatabase();
-
-const runImport = ({ sourceDirectory }, options = {}) =>
-  importCatalog({ databaseUrl: database.databaseUrl, sourceDirectory, ...options });
+const { runImport } = database;
 
 const publishLeaflets = async (cisCodes = [CIS, OTHER_CIS]) => {
   const source = createSourceDirectory();
@@ -44,6 +43,18 @@ it('publishes a new version when only a leaflet section changed', async () => {
   const source = await publishLeaflets();
   source.writeLeaflet(CIS, createLeafletHtml().replace('</body>', '<p>Lactose.</p></body>'));
   expect((await runImport(source)).isChanged).toBe(true);
+});
+
+it('changes the revision of a leaflet that changed under the same date', async () => {
+  const source = await publishLeaflets([CIS]);
+  source.writeLeaflet(CIS, createLeafletHtml().replace('</body>', '<p>Lactose.</p></body>'));
+  await runImport(source);
+  const { api } = await startTestServer(database.databaseUrl);
+  const fetchRevision = async (version: number) => {
+    const { body } = await api.get(`/catalog/download?version=${version}`).responseType('blob');
+    return new (await initSqlJs()).Database(body).exec('SELECT revision FROM leaflet')[0].values;
+  };
+  expect(await fetchRevision(2)).not.toEqual(await fetchRevision(1));
 });
 
 it('publishes no version when a changed file converts to the same leaflet', async () => {
@@ -90,6 +101,18 @@ it('keeps the published leaflets when the source has no leaflets directory', asy
   source.renameFirstMedication('CALMOREX FORT');
   await runImport(source);
   expect(await selectPublishedCisCodes()).toEqual([CIS, OTHER_CIS]);
+});
+
+it('links a kept leaflet and its illustrations to the new source after a change of format', async () => {
+  const source = createSourceDirectory();
+  source.writeLeaflet(CIS, createLeafletHtml('Suivez le schéma : <img src="schema.png">'));
+  await runImport(source);
+  await runImport(createSourceDirectory('open-data'));
+  const { api } = await startTestServer(database.databaseUrl);
+  const { text } = await api.get(`/leaflets/${CIS}`);
+  expect(text.match(/https:[^"\\]+/g)).toEqual(
+    Array(7).fill(`https://infomedicament.beta.gouv.fr/medicaments/${CIS}`),
+  );
 });
 
 it('does not keep the leaflet of a medication that is no longer listed', async () => {

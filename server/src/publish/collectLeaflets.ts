@@ -4,11 +4,11 @@ import path from 'node:path';
 import { sql } from 'kysely';
 
 import type { LeafletRow } from '../../contract/catalogRows.ts';
-import { selectSnapshotRows } from '../database/selectSnapshotRows.ts';
 import type { Session } from '../database/withSession.ts';
 import type { MedicationRecord } from '../import/sourceRecords.ts';
 import type { DatasetCounts } from './describeRowDrops.ts';
 import { importLeaflets, type LeafletLink } from './importLeaflets.ts';
+import { relinkLeafletDocument } from './leafletDocuments.ts';
 
 /** A few rejections never stop an import. Many more mean that the publisher's layout changed. */
 export const MAX_TOLERATED_REJECTIONS = 20;
@@ -21,17 +21,29 @@ type LeafletOptions = {
 };
 
 const retainPublishedLeaflets = async (session: Session, options: LeafletOptions) => {
-  const listedCisCodes = new Set(options.medications.map(({ cis }) => cis));
-  const publishedLinks = await selectSnapshotRows(session, 'leaflet', options.publishedSnapshotId);
-  const links = publishedLinks
-    .filter(({ cis }) => listedCisCodes.has(cis))
-    .map(({ cis, document_hash }) => ({ cis, document_hash }));
+  const leafletUrlsByCis = new Map(options.medications.map(row => [row.cis, row.leafletUrl]));
+  const publishedLeaflets = await session.database
+    .selectFrom('leaflet')
+    .innerJoin('leaflet_document', 'hash', 'document_hash')
+    .select(['cis', 'hash', 'source_url'])
+    .where('snapshot_id', '=', options.publishedSnapshotId ?? null)
+    .execute();
+  const links: LeafletLink[] = [];
+  for (const { cis, hash, source_url } of publishedLeaflets) {
+    const leafletUrl = leafletUrlsByCis.get(cis);
+    if (leafletUrl !== undefined) {
+      // The URLs differ after a change of source format.
+      const document_hash =
+        leafletUrl === source_url ? hash : await relinkLeafletDocument(session, hash, leafletUrl);
+      links.push({ cis, document_hash });
+    }
+  }
   return { links, report: undefined };
 };
 
 const selectLeafletRows = async ({ database }: Session, links: LeafletLink[]) => {
   const { rows } = await sql<LeafletRow>`
-    SELECT cis, updated_at, source_url, uses_excerpt
+    SELECT cis, left(hash, 8) AS revision, updated_at, source_url, uses_excerpt
     FROM json_to_recordset(${JSON.stringify(links)}) AS link (cis text, document_hash text)
     JOIN leaflet_document ON hash = document_hash
     ORDER BY cis

@@ -6,16 +6,13 @@ import { spawnCommand } from '../../test/spawnCommand.ts';
 import { startDatabaseProxy } from '../../test/startDatabaseProxy.ts';
 import { startTestServer } from '../../test/startTestServer.ts';
 import { useTestDatabase } from '../../test/useTestDatabase.ts';
-import { importCatalog } from './importCatalog.ts';
 import { RETAINED_VERSION_COUNT } from './publishSnapshot.ts';
 
 const MEDICATIONS_FILE = 'bdpm/CIS_bdpm.txt';
 const EVALUATIONS_FILE = 'bdpm/CIS_HAS_SMR_bdpm.txt';
 
 const database = useTestDatabase();
-
-const runImport = ({ sourceDirectory }, options = {}) =>
-  importCatalog({ databaseUrl: database.databaseUrl, sourceDirectory, ...options });
+const { runImport } = database;
 
 const publishSource = async () => {
   const source = createSourceDirectory();

@@ -1,18 +1,17 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
 
 import { UNLISTED_CIS_REASON } from '../catalog/dropUnlistedRecords.ts';
+import { computeHash } from '../computeHash.ts';
 import type { Tables } from '../database/tables.ts';
 import type { Session } from '../database/withSession.ts';
-import type { Leaflet } from '../http/apiSchemas.ts';
 import {
   convertLeaflet,
   LEAFLET_CONVERTER_VERSION,
   MAX_LEAFLET_BYTES,
 } from '../import/leaflets/convertLeaflet.ts';
 import type { MedicationRecord } from '../import/sourceRecords.ts';
-import { computeHash } from './computeHash.ts';
+import { storeLeafletDocument } from './leafletDocuments.ts';
 
 const PROGRESS_INTERVAL = 250;
 
@@ -41,7 +40,7 @@ const readLeafletFile = (filePath: string): { bytes: Buffer } | { cause: string 
 };
 
 const convertAndStoreDocument = async (
-  { database }: Session,
+  session: Session,
   { cis, leafletUrl: sourceUrl }: LeafletSource,
   bytes: Buffer,
 ): Promise<Conversion> => {
@@ -53,20 +52,8 @@ const convertAndStoreDocument = async (
     };
   }
   const { introductionHtml, sections, updatedAt, usesExcerpt } = result;
-  const leaflet: Leaflet = { cis, introductionHtml, sections, sourceUrl, updatedAt };
-  const json = JSON.stringify(leaflet);
-  const hash = computeHash(json, usesExcerpt);
-  await database
-    .insertInto('leaflet_document')
-    .values({
-      hash,
-      updated_at: updatedAt,
-      source_url: sourceUrl,
-      uses_excerpt: usesExcerpt,
-      gzipped_bytes: gzipSync(json),
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  const leaflet = { cis, introductionHtml, sections, sourceUrl, updatedAt };
+  const hash = await storeLeafletDocument(session, leaflet, usesExcerpt);
   return { document_hash: hash, rejection_cause: null };
 };
 

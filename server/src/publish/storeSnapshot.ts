@@ -4,10 +4,10 @@ import { gzip } from 'node:zlib';
 import type { CatalogRows } from '../../contract/catalogRows.ts';
 import { CATALOG_FORMAT_VERSION } from '../../contract/catalogSchema.ts';
 import { createCatalogFile } from '../catalog/createCatalogFile.ts';
+import { computeHash } from '../computeHash.ts';
 import { copyRows } from '../database/copyRows.ts';
 import { ENTITY_TABLE_NAMES } from '../database/tables.ts';
 import type { Session } from '../database/withSession.ts';
-import { computeHash } from './computeHash.ts';
 import type { LeafletLink } from './importLeaflets.ts';
 
 /** An output buffer that holds the whole result, so that zlib never waits for the busy main thread. */
