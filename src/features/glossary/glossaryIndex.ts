@@ -9,9 +9,9 @@ type IndexEntry = {
   normalizedDefinition: string;
 };
 
-export type GlossaryIndex = IndexEntry[];
+type GlossaryIndex = IndexEntry[];
 
-export type GlossaryGroup = {
+type GlossaryGroup = {
   /** Null for the terms that match by their definition only. */
   letter: string | null;
   terms: GlossaryTerm[];

@@ -1,9 +1,9 @@
 import { type EvaluationRow, type Grade, GRADES } from '../../../server/contract/catalogRows';
 import type { GradeRange } from '../../shared/ui/GradeBadge';
 
-export type RatingKind = Grade | 'range' | 'noEvaluation' | 'noGrade';
+type RatingKind = Grade | 'range' | 'noEvaluation' | 'noGrade';
 
-export type RatingDescription = {
+type RatingDescription = {
   kind: RatingKind;
   /** From A to D, then the values without a grade. */
   currentEvaluations: EvaluationRow[];
