@@ -11,7 +11,7 @@ rules:
     url: https://www.prescrire.org/Fr/202/1831/55921/0/PositionDetails.aspx
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://www.prescrire.org/Fr/202/1831/55921/0/PositionDetails.aspx
 
   - substance: roxadustat
@@ -21,7 +21,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://acemind.net/the-2023-blacklist-of-drugs-more-dangerous-than-useful-according-to-the-magazine-prescrire
 
   - substance: trabectédine
@@ -31,7 +31,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: http://www.psychomedia.qc.ca/cancer/2015-02-23/5-medicaments-a-eviter-selon-prescrire
 
   - substance: vandétanib
@@ -41,7 +41,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://afnem.fr/index.php/infos-medicos-sociales/actualites/284-caprelsa-un-traitement-du-cmt-conteste
 
   - substance: vinflunine
@@ -51,7 +51,7 @@ rules:
     url: https://www.prescrire.org/Fr/3/31/46707/0/NewsDetails.aspx?page=1
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://www.prescrire.org/Fr/3/31/46707/0/NewsDetails.aspx?page=1
 
   # Heart and blood vessels
@@ -62,7 +62,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://studylibfr.com/doc/9967364/pour-mieux-soigner--des-m%C3%A9dicaments-%C3%A0-%C3%A9carter---bilan
 
   - substance: andexanet alfa
@@ -82,7 +82,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: http://www.psychomedia.qc.ca/sante-cardiovasculaire/2018-02-20/medicaments-de-cardiologie-plus-dangereux-qu-utiles-prescrire
 
   - substance: ciprofibrate
@@ -102,7 +102,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: http://www.psychomedia.qc.ca/sante-cardiovasculaire/2018-02-20/medicaments-de-cardiologie-plus-dangereux-qu-utiles-prescrire
 
   - substance: dronédarone
@@ -112,7 +112,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: http://www.psychomedia.qc.ca/sante-cardiovasculaire/2018-02-20/medicaments-de-cardiologie-plus-dangereux-qu-utiles-prescrire
 
   - substance: ivabradine
@@ -122,7 +122,7 @@ rules:
     url: https://www.prescrire.org/Fr/202/1829/55933/0/PositionDetails.aspx
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://www.prescrire.org/Fr/202/1829/55933/0/PositionDetails.aspx
 
   - substance: nicorandil
@@ -132,7 +132,7 @@ rules:
     url: https://www.prescrire.org/effets-indesirables/508-nicorandil-face-aux-dangers-averes-le-maintien-sur-le-marche-est-incomprehensible
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://www.prescrire.org/effets-indesirables/508-nicorandil-face-aux-dangers-averes-le-maintien-sur-le-marche-est-incomprehensible
 
   - substance: olmésartan
@@ -142,7 +142,7 @@ rules:
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/cardiologie/olmesartan-alteis-olmetec-et-associe-avec-l-hydrochlorothiazide-dans-alteisduo-coolmetec-et-associe-avec-l-amlodipine-dans-axeler-sevikar-un-medicament-a-ecarter-des-soins
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/cardiologie/olmesartan-alteis-olmetec-et-associe-avec-l-hydrochlorothiazide-dans-alteisduo-coolmetec-et-associe-avec-l-amlodipine-dans-axeler-sevikar-un-medicament-a-ecarter-des-soins
 
   - substance: trimétazidine
@@ -152,7 +152,7 @@ rules:
     url: https://www.prescrire.org/Fr/202/1829/55937/0/PositionDetails.aspx
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://www.prescrire.org/Fr/202/1829/55937/0/PositionDetails.aspx
 
   - substance: vernakalant
@@ -167,7 +167,6 @@ rules:
 
   # Skin and allergy
   - substance: finastéride
-    routes: [orale]
     strengths: [1 mg]
     reasonFr: Dosé à 1 mg contre la chute des cheveux, le finastéride peut provoquer des problèmes sexuels, une dépression, des idées de suicide et un cancer du sein.
     reasonEn: At 1 mg for hair loss, finasteride can cause sexual problems, depression, thoughts of suicide and breast cancer.
@@ -175,7 +174,7 @@ rules:
     url: https://prescrire.org/Fr/202/1833/60444/0/PositionDetails.aspx
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://prescrire.org/Fr/202/1833/60444/0/PositionDetails.aspx
 
   - substance: méquitazine
@@ -185,11 +184,12 @@ rules:
     url: https://www.prescrire.org/Fr/202/1833/55939/0/PositionDetails.aspx
     updatedAt: 2025-12-01
     evidence:
-      listing: https://sante.journaldesfemmes.fr/traitements-et-medicaments/2678781-medicaments-liste-noire-prescrire-dangereux-2024
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
       harm: https://www.prescrire.org/Fr/202/1833/55939/0/PositionDetails.aspx
 
   - substance: tacrolimus
     routes: [cutanée]
+    fallbackCis: [63213392, 66080171, 67798840]
     reasonFr: Appliqué sur la peau contre l’eczéma, le tacrolimus fait courir un risque de cancer de la peau et de lymphome (un cancer de certains globules blancs).
     reasonEn: Applied to the skin for eczema, tacrolimus carries a risk of skin cancer and of lymphoma (a cancer of some white blood cells).
     year: 2026
@@ -200,6 +200,26 @@ rules:
       harm: https://www.prescrire.org/Fr/202/1833/55941/0/PositionDetails.aspx
 
   # Diabetes and weight
+  - substance: alogliptine
+    reasonFr: L’alogliptine peut provoquer des allergies graves et des infections, et abîmer le pancréas, le foie ou les reins.
+    reasonEn: Alogliptin can cause serious allergies and infections, and harm the pancreas, liver or kidneys.
+    year: 2026
+    url: https://prescrire.org/Fr/202/1836/55946/0/PositionDetails.aspx
+    updatedAt: 2025-12-01
+    evidence:
+      listing: https://mumy.co.uk/89-medications-to-avoid-in-france-the-new-2026-list/?noamp=mobile
+      harm: http://www.psychomedia.qc.ca/sante/2017-03-18/traitement-diabete-gliptines-effets-secondaires
+
+  - substance: linagliptine
+    reasonFr: La linagliptine peut provoquer des allergies graves et des infections, et abîmer le pancréas, le foie ou les reins.
+    reasonEn: Linagliptin can cause serious allergies and infections, and harm the pancreas, liver or kidneys.
+    year: 2024
+    url: https://prescrire.org/Fr/202/1836/55946/0/PositionDetails.aspx
+    updatedAt: 2023-12-01
+    evidence:
+      listing: https://prescrire.org/Fr/202/1836/55946/0/PositionDetails.aspx
+      harm: http://www.psychomedia.qc.ca/sante/2017-03-18/traitement-diabete-gliptines-effets-secondaires
+
   - substance: saxagliptine
     reasonFr: La saxagliptine peut abîmer gravement le pancréas et la peau.
     reasonEn: Saxagliptin can seriously harm the pancreas and the skin.
@@ -243,6 +263,7 @@ rules:
   # Pain, joints and bones
   - substance: acéclofénac
     routes: [orale]
+    fallbackCis: [63092688, 64130871, 64937530, 66300735, 68600724]
     reasonFr: Pris par la bouche, l’acéclofénac cause plus de crises cardiaques, de faiblesses du cœur et de décès liés au cœur ou aux vaisseaux que d’autres anti-inflammatoires.
     reasonEn: Taken by mouth, aceclofenac causes more heart attacks, heart failure and deaths from heart or blood vessel disease than some other anti-inflammatories.
     year: 2026
@@ -254,6 +275,26 @@ rules:
 
   - substance: diclofénac
     routes: [orale]
+    fallbackCis:
+      [
+        60980979,
+        60981771,
+        62431527,
+        62504861,
+        62815360,
+        63225081,
+        64497629,
+        65215068,
+        66197032,
+        66488326,
+        66544465,
+        66584214,
+        67411717,
+        67436923,
+        67954855,
+        68344335,
+        68649828,
+      ]
     reasonFr: Pris par la bouche, le diclofénac cause plus de crises cardiaques, de faiblesses du cœur et de décès liés au cœur ou aux vaisseaux que d’autres anti-inflammatoires.
     reasonEn: Taken by mouth, diclofenac causes more heart attacks, heart failure and deaths from heart or blood vessel disease than some other anti-inflammatories.
     year: 2026
@@ -305,8 +346,25 @@ rules:
 
   - substance: piroxicam
     routes: [orale, intramusculaire, rectale]
-    reasonFr: Le piroxicam cause plus de problèmes digestifs et de réactions de la peau, parfois très graves, que d’autres anti-inflammatoires.
-    reasonEn: Piroxicam causes more digestive problems and skin reactions, sometimes very serious, than some other anti-inflammatories.
+    fallbackCis:
+      [
+        61673399,
+        62096096,
+        62163538,
+        65592763,
+        67214342,
+        67229344,
+        67492391,
+        67633600,
+        67785736,
+        68626690,
+        68659391,
+        69052120,
+        69482905,
+        69721369,
+      ]
+    reasonFr: Avalé, injecté ou en suppositoire, le piroxicam cause plus de problèmes digestifs et de réactions de la peau, parfois très graves, que d’autres anti-inflammatoires.
+    reasonEn: Swallowed, injected or as a suppository, piroxicam causes more digestive problems and skin reactions, sometimes very serious, than some other anti-inflammatories.
     year: 2024
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2023-12-01
@@ -316,8 +374,9 @@ rules:
 
   - substance: ténoxicam
     routes: [orale, intramusculaire, rectale]
-    reasonFr: Le ténoxicam cause plus de problèmes digestifs et de réactions de la peau, parfois très graves, que d’autres anti-inflammatoires.
-    reasonEn: Tenoxicam causes more digestive problems and skin reactions, sometimes very serious, than some other anti-inflammatories.
+    fallbackCis: [67841804]
+    reasonFr: Avalé, injecté ou en suppositoire, le ténoxicam cause plus de problèmes digestifs et de réactions de la peau, parfois très graves, que d’autres anti-inflammatoires.
+    reasonEn: Swallowed, injected or as a suppository, tenoxicam causes more digestive problems and skin reactions, sometimes very serious, than some other anti-inflammatories.
     year: 2024
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2023-12-01
@@ -326,8 +385,8 @@ rules:
       harm: http://www.psychomedia.qc.ca/sante/2019-02-01/liste-medicaments-antidouleurs-rhumatologie-dangereux-avis-prescrire
 
   - substance: kétoprofène
-    routes: [cutanée]
     forms: [gel]
+    fallbackCis: [61381943, 61832054, 63736058]
     reasonFr: En gel, le kétoprofène peut faire réagir la peau au soleil et déclencher un eczéma.
     reasonEn: As a gel, ketoprofen can make the skin react to sunlight and trigger eczema.
     year: 2024
@@ -338,7 +397,6 @@ rules:
       harm: https://www.tf1info.fr/sante/medicaments-a-eviter-toux-rhumatologie-alzheimer-les-traitements-plus-dangereux-qu-utiles-selon-la-revue-prescrire-liste-2024-2279216.html
 
   - substance: chondroïtine
-    routes: [orale]
     reasonFr: La chondroïtine peut déclencher des réactions allergiques, dont un gonflement du visage et de la gorge.
     reasonEn: Chondroitin can trigger allergic reactions, including swelling of the face and throat.
     year: 2026
@@ -369,8 +427,17 @@ rules:
       listing: https://buzzwire.live/?p=2908
       harm: https://www.prescrire.org/fr/202/1837/55954/0/PositionDetails.aspx
 
+  - substance: romosozumab
+    reasonFr: Le romosozumab pourrait augmenter le risque d’accident du cœur ou des vaisseaux et, après 75 ans, le risque de décès.
+    reasonEn: Romosozumab may raise the risk of heart or blood vessel events and, over the age of 75, the risk of death.
+    year: 2025
+    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
+    updatedAt: 2024-12-01
+    evidence:
+      listing: https://buzzwire.live/?p=2908
+      harm: https://navms.com/?p=87457
+
   - substance: méphénésine
-    routes: [orale, cutanée]
     reasonFr: Avalée, la méphénésine peut provoquer somnolence, allergies et dépendance. En pommade, elle peut abîmer gravement la peau.
     reasonEn: Taken by mouth, mephenesin can cause drowsiness, allergies and dependence. As an ointment, it can seriously harm the skin.
     year: 2024
@@ -392,7 +459,6 @@ rules:
 
   # Digestion
   - substance: diosmectite
-    routes: [orale]
     reasonFr: La diosmectite est une argile. Elle contient naturellement du plomb, un métal toxique.
     reasonEn: Diosmectite is a clay. It naturally contains lead, a toxic metal.
     year: 2026
@@ -403,7 +469,6 @@ rules:
       harm: https://www.pourquoidocteur.fr/Articles/Question-d-actu/46040-Toplexil-Vogalene-liste-medicaments-a-ecarter-mieux-soigner-Prescrire
 
   - substance: hydrotalcite
-    routes: [orale]
     reasonFr: L’hydrotalcite est une argile. Elle contient naturellement du plomb, un métal toxique.
     reasonEn: Hydrotalcite is a clay. It naturally contains lead, a toxic metal.
     year: 2026
@@ -414,8 +479,7 @@ rules:
       harm: https://www.pourquoidocteur.fr/Articles/Question-d-actu/46040-Toplexil-Vogalene-liste-medicaments-a-ecarter-mieux-soigner-Prescrire
 
   - substance: kaolin
-    routes: [orale]
-    reasonFr: Le kaolin est une argile. Elle contient naturellement du plomb, un métal toxique.
+    reasonFr: Le kaolin est une argile. Il contient naturellement du plomb, un métal toxique.
     reasonEn: Kaolin is a clay. It naturally contains lead, a toxic metal.
     year: 2024
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
@@ -425,7 +489,6 @@ rules:
       harm: https://www.pourquoidocteur.fr/Articles/Question-d-actu/46040-Toplexil-Vogalene-liste-medicaments-a-ecarter-mieux-soigner-Prescrire
 
   - substance: monmectite
-    routes: [orale]
     reasonFr: La monmectite est une argile. Elle contient naturellement du plomb, un métal toxique.
     reasonEn: Monmectite is a clay. It naturally contains lead, a toxic metal.
     year: 2024
@@ -464,6 +527,17 @@ rules:
     evidence:
       listing: https://www.prescrire.org/Fr/202/1838/55970/0/PositionDetails.aspx
       harm: https://www.prescrire.org/Fr/202/1838/55970/0/PositionDetails.aspx
+
+  # Infections
+  - substance: moxifloxacine
+    reasonFr: La moxifloxacine fait courir plus de risques de défaillance soudaine du foie et de problèmes du cœur que d’autres antibiotiques.
+    reasonEn: Moxifloxacin carries a higher risk of sudden liver failure and of heart problems than some other antibiotics.
+    year: 2024
+    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
+    updatedAt: 2023-12-01
+    evidence:
+      listing: https://connexionfrance.com/article/French-news/Health/Medicines-to-avoid-in-2024-list-published-by-French-medical-review
+      harm: https://connexionfrance.com/article/French-news/Health/Medicines-to-avoid-in-2024-list-published-by-French-medical-review
 
   # Menopause
   - substance: fézolinétant
@@ -517,6 +591,17 @@ rules:
       listing: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/donepezil-aricept-ou-autre-un-medicament-a-ecarter-des-soins
       harm: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/donepezil-aricept-ou-autre-un-medicament-a-ecarter-des-soins
 
+  # The listing covers every Alzheimer's medication as a class. The harm source names its members.
+  - substance: mémantine
+    reasonFr: La mémantine peut provoquer des hallucinations, une confusion, parfois des gestes violents, et des convulsions.
+    reasonEn: Memantine can cause hallucinations, confusion, sometimes violent behaviour, and seizures.
+    year: 2025
+    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
+    updatedAt: 2024-12-01
+    evidence:
+      listing: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/donepezil-aricept-ou-autre-un-medicament-a-ecarter-des-soins
+      harm: http://www.psychomedia.qc.ca/sante/2016-02-03/medicaments-neurologiques-a-eviter-prescrire
+
   - substance: fenfluramine
     reasonFr: La fenfluramine peut rendre plus fréquentes les crises d’épilepsie très longues et, à la longue, abîmer le cœur ou les vaisseaux.
     reasonEn: Fenfluramine can make very long seizures more frequent and, over time, harm the heart or blood vessels.
@@ -537,32 +622,21 @@ rules:
       listing: https://buzzwire.live/?p=2908
       harm: https://psychomedia.qc.ca/medicaments/2013-01-31/liste-a-eviter-et-retirer-neurologie-prescrire
 
-  # The journal's page is undated; the oldest dated page seen in the same section is from 2024.
-  - substance: ginkgo
-    reasonFr: Pris pour la mémoire ou pour les veines, le ginkgo peut provoquer des saignements, des convulsions et des réactions allergiques.
-    reasonEn: Taken for memory or for the veins, ginkgo can cause bleeding, seizures and allergic reactions.
-    year: 2024
-    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/ginkgo-biloba-tanakan-ou-autre-un-medicament-a-ecarter-des-soins
-    updatedAt: 2023-12-01
-    evidence:
-      listing: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/ginkgo-biloba-tanakan-ou-autre-un-medicament-a-ecarter-des-soins
-      harm: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/ginkgo-biloba-tanakan-ou-autre-un-medicament-a-ecarter-des-soins
-
   - substance: natalizumab
     reasonFr: Le natalizumab peut provoquer des infections parfois mortelles, dont une du cerveau, ainsi que des allergies graves et des atteintes du foie.
     reasonEn: Natalizumab can cause infections that are sometimes fatal, including one of the brain, as well as serious allergies and liver damage.
     year: 2025
-    url: https://www.prescrire.org/Fr/202/1841/55993/0/PositionDetails.aspx
+    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/natalizumab-tysabri-un-medicament-a-ecarter-des-soins
     updatedAt: 2024-12-01
     evidence:
       listing: https://buzzwire.live/?p=2908
-      harm: https://www.prescrire.org/Fr/202/1841/55993/0/PositionDetails.aspx
+      harm: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/neurologie/natalizumab-tysabri-un-medicament-a-ecarter-des-soins
 
   - substance: tériflunomide
     reasonFr: Le tériflunomide peut abîmer le foie, faire baisser les globules blancs et favoriser des infections, parfois jusqu’au décès. Il peut aussi abîmer les nerfs.
     reasonEn: Teriflunomide can harm the liver, lower white blood cells and lead to infections, sometimes fatally. It can also damage nerves.
     year: 2024
-    url: https://www.prescrire.org/Fr/202/1832/55648/0/PositionDetails.aspx?page=1
+    url: https://www.prescrire.org/avis-sur-les-medicaments/482-teriflunomide-balance-benefices-risques-defavorable
     updatedAt: 2023-12-01
     evidence:
       listing: https://prescrire.org/fr/3/31/67470/0/NewsDetails.aspx
@@ -610,8 +684,8 @@ rules:
       harm: https://www.prescrire.org/medicaments-a-ecarter/506-principales-evolutions-en-2025-du-bilan-des-medicaments-a-ecarter
 
   - substance: oxomémazine
-    reasonFr: L’oxomémazine peut provoquer une forte somnolence, une bouche sèche, une constipation et des réactions de la peau au soleil.
-    reasonEn: Oxomemazine can cause heavy drowsiness, a dry mouth, constipation and skin reactions to sunlight.
+    reasonFr: L’oxomémazine peut provoquer une somnolence, une bouche sèche, une constipation et des réactions de la peau au soleil.
+    reasonEn: Oxomemazine can cause drowsiness, a dry mouth, constipation and skin reactions to sunlight.
     year: 2026
     url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
     updatedAt: 2025-12-01
@@ -629,20 +703,23 @@ rules:
       listing: https://lemoniteurdespharmacies.fr/?p=344310
       harm: https://www.prescrire.org/Fr/202/1843/58057/0/PositionDetails.aspx
 
-  # Decongestants are listed as a class, by mouth or in the nose. The harm source names its members.
+  # Decongestants are listed as a class, by mouth or in the nose. The harm source, from the
+  # 2023 edition, names its members.
   - substance: pseudoéphédrine
     routes: [orale]
+    fallbackCis: [60028495, 61959265, 63713344, 64947510, 65089833, 66365672, 69445376, 69928332]
     reasonFr: Pour déboucher le nez, la pseudoéphédrine resserre les vaisseaux. Cela peut provoquer des accidents graves du cœur ou des vaisseaux, parfois mortels.
     reasonEn: To unblock the nose, pseudoephedrine narrows blood vessels. This can cause serious heart or blood vessel events, which are sometimes fatal.
     year: 2025
     url: https://www.prescrire.org/effets-indesirables/437-decongestionnants-rhinopharynges-et-accidents-cardiovasculaires-l-ansm-informe-sans-retirer-du-marche
     updatedAt: 2024-12-01
     evidence:
-      listing: https://lemoniteurdespharmacies.fr/?p=344310
-      harm: https://prescrire.org/Fr/3/31/47804/0/About.aspx
+      listing: https://www.medicalbrief.co.za/drugs-that-cause-more-harm-than-good-latest-watch-list/
+      harm: https://prescrire.org/Fr/202/1843/56011/0/PositionDetails.aspx
 
   - substance: éphédrine
     routes: [nasale]
+    fallbackCis: [69864367]
     reasonFr: Pour déboucher le nez, l’éphédrine resserre les vaisseaux. Cela peut provoquer des accidents graves du cœur ou des vaisseaux, parfois mortels.
     reasonEn: To unblock the nose, ephedrine narrows blood vessels. This can cause serious heart or blood vessel events, which are sometimes fatal.
     year: 2025
@@ -650,11 +727,13 @@ rules:
     updatedAt: 2024-12-01
     evidence:
       listing: https://lemoniteurdespharmacies.fr/?p=344310
-      harm: https://prescrire.org/Fr/3/31/47804/0/About.aspx
+      harm: https://prescrire.org/Fr/202/1843/56011/0/PositionDetails.aspx
 
+  # Without prednisolone, nasal naphazoline is part of a local anaesthetic, not a cold remedy.
   - substance: naphazoline
     routes: [nasale]
     combinedWith: [prednisolone]
+    fallbackCis: [69345098]
     reasonFr: Pour déboucher le nez, la naphazoline resserre les vaisseaux. Cela peut provoquer des accidents graves du cœur ou des vaisseaux, parfois mortels.
     reasonEn: To unblock the nose, naphazoline narrows blood vessels. This can cause serious heart or blood vessel events, which are sometimes fatal.
     year: 2025
@@ -662,10 +741,11 @@ rules:
     updatedAt: 2024-12-01
     evidence:
       listing: https://lemoniteurdespharmacies.fr/?p=344310
-      harm: https://prescrire.org/Fr/3/31/47804/0/About.aspx
+      harm: https://prescrire.org/Fr/202/1843/56011/0/PositionDetails.aspx
 
   - substance: oxymétazoline
     routes: [nasale]
+    fallbackCis: [63581266, 65639939]
     reasonFr: Pour déboucher le nez, l’oxymétazoline resserre les vaisseaux. Cela peut provoquer des accidents graves du cœur ou des vaisseaux, parfois mortels.
     reasonEn: To unblock the nose, oxymetazoline narrows blood vessels. This can cause serious heart or blood vessel events, which are sometimes fatal.
     year: 2025
@@ -673,10 +753,11 @@ rules:
     updatedAt: 2024-12-01
     evidence:
       listing: https://lemoniteurdespharmacies.fr/?p=344310
-      harm: https://prescrire.org/Fr/3/31/47804/0/About.aspx
+      harm: https://prescrire.org/Fr/202/1843/56011/0/PositionDetails.aspx
 
   - substance: tuaminoheptane
     routes: [nasale]
+    fallbackCis: [62249357]
     reasonFr: Pour déboucher le nez, le tuaminoheptane resserre les vaisseaux. Cela peut provoquer des accidents graves du cœur ou des vaisseaux, parfois mortels.
     reasonEn: To unblock the nose, tuaminoheptane narrows blood vessels. This can cause serious heart or blood vessel events, which are sometimes fatal.
     year: 2025
@@ -684,7 +765,7 @@ rules:
     updatedAt: 2024-12-01
     evidence:
       listing: https://lemoniteurdespharmacies.fr/?p=344310
-      harm: https://prescrire.org/Fr/3/31/47804/0/About.aspx
+      harm: https://prescrire.org/Fr/202/1843/56011/0/PositionDetails.aspx
 
   # Depression
   - substance: agomélatine
@@ -721,7 +802,7 @@ rules:
     reasonFr: La duloxétine peut faire monter la tension et accélérer ou dérégler le cœur.
     reasonEn: Duloxetine can raise blood pressure and make the heartbeat fast or irregular.
     year: 2024
-    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
+    url: https://www.prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/psychiatrie-dependances/milnacipran-un-medicament-a-ecarter-des-soins
     updatedAt: 2023-12-01
     evidence:
       listing: https://psychomedia.qc.ca/antidepresseurs/2016-01-30/7-plus-dangereux-que-utiles-revue-prescrire
@@ -731,7 +812,7 @@ rules:
     reasonFr: Le milnacipran peut faire monter la tension et accélérer ou dérégler le cœur.
     reasonEn: Milnacipran can raise blood pressure and make the heartbeat fast or irregular.
     year: 2024
-    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
+    url: https://www.prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/psychiatrie-dependances/milnacipran-un-medicament-a-ecarter-des-soins
     updatedAt: 2023-12-01
     evidence:
       listing: https://psychomedia.qc.ca/antidepresseurs/2016-01-30/7-plus-dangereux-que-utiles-revue-prescrire
@@ -741,7 +822,7 @@ rules:
     reasonFr: La venlafaxine peut faire monter la tension et accélérer ou dérégler le cœur.
     reasonEn: Venlafaxine can raise blood pressure and make the heartbeat fast or irregular.
     year: 2024
-    url: https://prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/evolutions-du-bilan
+    url: https://www.prescrire.org/medicaments-et-evaluations/medicaments-a-ecarter/psychiatrie-dependances/milnacipran-un-medicament-a-ecarter-des-soins
     updatedAt: 2023-12-01
     evidence:
       listing: https://psychomedia.qc.ca/antidepresseurs/2016-01-30/7-plus-dangereux-que-utiles-revue-prescrire
@@ -749,6 +830,7 @@ rules:
 
   - substance: eskétamine
     routes: [nasale]
+    fallbackCis: [67355371]
     reasonFr: En spray nasal, l’eskétamine donne souvent des troubles psychiques, comme l’impression d’être coupé de soi-même. Un risque de suicide plus élevé a été signalé, et une dépendance est à craindre.
     reasonEn: As a nasal spray, esketamine often causes mental effects, such as feeling detached from yourself. A higher risk of suicide has been reported, and addiction is a concern.
     year: 2024

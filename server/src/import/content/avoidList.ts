@@ -20,6 +20,8 @@ const strengthSchema = z
 const createListSchema = (itemSchema: z.ZodString) =>
   z.array(itemSchema).min(1, 'must not be an empty list').optional();
 
+const cisListSchema = createListSchema(z.string().regex(/^\d{8}$/, 'expected a CIS of 8 digits'));
+
 const ruleSchema = z.strictObject({
   substance: textSchema,
   spellings: createListSchema(textSchema),
@@ -27,7 +29,9 @@ const ruleSchema = z.strictObject({
   forms: createListSchema(textSchema),
   strengths: createListSchema(strengthSchema),
   combinedWith: createListSchema(textSchema),
-  cis: createListSchema(z.string().regex(/^\d{8}$/, 'expected a CIS of 8 digits')),
+  cis: cisListSchema,
+  /** Medications known to meet `routes` and `forms`, for a source that omits those facts. */
+  fallbackCis: cisListSchema,
   reasonFr: textSchema,
   reasonEn: textSchema,
   year: z
@@ -64,10 +68,21 @@ const checkDuplicateRules = (rules: AvoidRule[], context: z.RefinementCtx): void
   });
 };
 
+// Mistaken for `cis`, a lone `fallbackCis` would leave the rule without any restriction.
+const checkFallbackCis = (rule: AvoidRule, context: z.RefinementCtx): void => {
+  if (rule.fallbackCis && !rule.routes && !rule.forms) {
+    context.addIssue({
+      code: 'custom',
+      path: ['fallbackCis'],
+      message: 'requires routes or forms; use cis to restrict a rule to some medications',
+    });
+  }
+};
+
 const avoidListSchema = z.strictObject({
   url: urlSchema,
   updatedAt: dateSchema,
-  rules: z.array(ruleSchema).superRefine(checkDuplicateRules),
+  rules: z.array(ruleSchema.superRefine(checkFallbackCis)).superRefine(checkDuplicateRules),
 });
 
 export type AvoidList = z.output<typeof avoidListSchema>;

@@ -22,6 +22,18 @@ const containsWords = (text: string, words: string): boolean =>
 const meetsRestriction = (values: string[] | undefined, isMatch: (value: string) => boolean) =>
   values === undefined || values.some(isMatch);
 
+const meetsRouteAndForm = (rule: AvoidRule, { cis, form, routes }: MedicationRecord): boolean => {
+  const isInFallback = rule.fallbackCis?.includes(cis) ?? false;
+  return (
+    meetsRestriction(rule.routes, ruleRoute =>
+      routes.length === 0 ? isInFallback : routes.some(route => isSameText(route, ruleRoute)),
+    ) &&
+    meetsRestriction(rule.forms, ruleForm =>
+      form === '' ? isInFallback : containsWords(form, ruleForm),
+    )
+  );
+};
+
 /** Indexes the compositions once, and returns a function that lists a rule's medications. */
 export const createRuleMatcher = (
   medications: MedicationRecord[],
@@ -40,14 +52,11 @@ export const createRuleMatcher = (
   const findRecords = (substanceName: string): CompositionRecord[] =>
     recordsByIngredient.get(getIngredientKey(substanceName)) ?? [];
 
-  const meetsRestrictions = (rule: AvoidRule, { cis, form, routes }: MedicationRecord): boolean =>
-    meetsRestriction(rule.cis, ruleCis => ruleCis === cis) &&
-    meetsRestriction(rule.forms, ruleForm => containsWords(form, ruleForm)) &&
-    meetsRestriction(rule.routes, ruleRoute =>
-      routes.some(route => isSameText(route, ruleRoute)),
-    ) &&
+  const meetsRestrictions = (rule: AvoidRule, medication: MedicationRecord): boolean =>
+    meetsRouteAndForm(rule, medication) &&
+    meetsRestriction(rule.cis, ruleCis => ruleCis === medication.cis) &&
     meetsRestriction(rule.combinedWith, substanceName =>
-      findRecords(substanceName).some(record => record.cis === cis),
+      findRecords(substanceName).some(record => record.cis === medication.cis),
     );
 
   return rule => {

@@ -103,6 +103,41 @@ describe('restrictions', () => {
   });
 });
 
+describe('fallbackCis', () => {
+  const restrictions = { routes: ['cutanée'], forms: ['gel'], fallbackCis: ['90000001'] };
+  const rule = createRule('kétoprofène', restrictions);
+  const missingFacts = { routes: [], form: '' };
+
+  it('flags only the listed medication when the source has no route or form', () => {
+    const medication = { substances: ['KÉTOPROFÈNE'], ...missingFacts };
+
+    const { entries } = expandRules([rule], medication, medication);
+
+    expect(entries.map(entry => entry.cis)).toEqual(['90000001']);
+  });
+
+  it.each([{ routes: ['orale'] }, { form: 'comprimé' }])(
+    "does not override the source's %j",
+    fields => {
+      expect(isFlagged(rule, 'KÉTOPROFÈNE', { ...missingFacts, ...fields })).toBe(false);
+    },
+  );
+
+  it("does not restrict a rule that the source's route and form meet", () => {
+    const otherRule = { ...rule, fallbackCis: ['90000002'] };
+
+    expect(isFlagged(otherRule, 'KÉTOPROFÈNE', { routes: ['cutanée'], form: 'gel' })).toBe(true);
+  });
+
+  it('does not flag a listed medication that lacks the substance', () => {
+    expect(isFlagged(rule, 'IBUPROFÈNE', missingFacts)).toBe(false);
+  });
+
+  it('does not flag a listed medication of another strength', () => {
+    expect(isFlagged({ ...rule, strengths: ['1 mg'] }, 'KÉTOPROFÈNE', missingFacts)).toBe(false);
+  });
+});
+
 describe('entries', () => {
   const combination = { substances: ['GLUCOSAMINE', 'CHONDROÏTINE'] };
   const earlierRule = createRule('glucosamine', { year: 2024, url: 'https://example.org/other' });

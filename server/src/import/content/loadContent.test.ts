@@ -121,6 +121,7 @@ describe('loadContent', () => {
     [' [1 mg]', '', /:5: .*strengths: .*expected array/],
     ['[1 mg]', '[2,5 mg]', /:5: .*quote a value with a decimal comma/],
     ['[90000001]', '[9000]', /:6: .*expected a CIS of 8 digits/],
+    ['cis:', 'fallbackCis:', ':6: entry "finastéride": fallbackCis: requires routes or forms'],
     ['year: 2026', 'year: 26', /:9: .*expected a year of 4 digits/],
     ['https://example.org/page', 'javascript:void(0)', /:10: .*expected an http or https URL/],
     ['    updatedAt: 2025-12-01', '    updatedAt: 01/12/2025', /:11: .*YYYY-MM-DD/],
@@ -145,6 +146,16 @@ describe("the server's own content", () => {
 
     const invalidRules = avoidList.rules.filter(
       ({ year, url }) => year < 2024 || !/(^|\.)prescrire\.org$/.test(new URL(url).hostname),
+    );
+
+    expect(invalidRules).toEqual([]);
+  });
+
+  it('has fallbackCis in every rule that is restricted by route or form', async () => {
+    const { avoidList } = await loadFiles({});
+
+    const invalidRules = avoidList.rules.filter(
+      ({ routes, forms, fallbackCis }) => (routes || forms) && !fallbackCis,
     );
 
     expect(invalidRules).toEqual([]);
