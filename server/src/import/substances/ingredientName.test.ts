@@ -16,6 +16,7 @@ describe('getIngredient', () => {
     ['SODIUM (CHLORURE DE)', 'chlorure de sodium'],
     ['SULFATE DE MAGNÉSIUM HEPTAHYDRATÉ', 'sulfate de magnésium'],
     ['ACÉTYLSALICYLATE DE DL-LYSINE', 'acide acétylsalicylique'],
+    ['ACIDE N-ACÉTYL ASPARTYL GLUTAMIQUE (SEL DE SODIUM)', 'acide n-acétyl aspartyl glutamique'],
     ['BASE', 'base'],
   ])('reduces %s to %s', (substanceName, expectedName) => {
     expect(getIngredient(substanceName).name).toBe(expectedName);
@@ -26,6 +27,13 @@ describe('getIngredient', () => {
     ['ALFA-AMYLASE', 'alpha amylase'],
     ['CHLORHYDRATE DE ROPINIROL', 'ROPINIROLE'],
     ['OXALATE D’ESCITALOPRAM', 'escitalopram'],
+    ['FRACTION FLAVONOÏQUE PURIFIÉE MICRONISÉE', 'DIOSMINE'],
+    ['ALCOOL DICHLORO-2,4 BENZYLIQUE', 'DICHLOROBENZYLIQUE (ALCOOL)'],
+    ['DI(ACÉFYLLINE) DIPHÉNHYDRAMINE', 'CHLORHYDRATE DE DIPHÉNHYDRAMINE'],
+    [
+      'PALMIER DE FLORIDE (EXTRAIT LIPIDO-STÉROLIQUE DE)',
+      'SERENOA REPENS (EXTRAIT LIPIDO-STÉROLIQUE DE)',
+    ],
   ])('gives %s and %s the same key', (left, right) => {
     expect(getIngredient(left).key).toBe(getIngredient(right).key);
   });

@@ -38,7 +38,7 @@ const restoreWordOrder = (name: string): string => {
 
 const removeQualifiers = (name: string): string =>
   name
-    .replace(/, forme .*$| pour (?:solution|préparation)s? injectables?$/, '')
+    .replace(/, forme .*$| \(sel de sodium\)| pour (?:solution|préparation)s? injectables?$/, '')
     .replace(/ ?\([^()]*\)/g, group => (hasOnlyWords(group, [PREPARATION_PATTERN]) ? '' : group))
     .split(' ')
     .filter(word => !STATE_PATTERN.test(normalizeSearchText(word)))
