@@ -71,16 +71,16 @@ terms:
     termFr: Agoniste
     termEn: Agonist
     variants: [agonistes]
-    definitionFr: Substance qui se fixe sur un récepteur et le met en marche.
-    definitionEn: A substance that attaches to a receptor and switches it on.
+    definitionFr: Substance qui imite un messager du corps et déclenche le même effet que lui.
+    definitionEn: A substance that copies one of the body’s messengers and has the same effect.
     seeAlso: [recepteur, antagoniste]
 
   - id: agranulocytose
     termFr: Agranulocytose
     termEn: Agranulocytosis
     variants: [agranulocytoses]
-    definitionFr: Disparition presque totale de certains globules blancs, avec un risque d’infection très grave. Une fièvre ou un mal de gorge peut en être le premier signe.
-    definitionEn: An almost complete loss of some white blood cells, with a risk of very serious infection. A fever or sore throat can be the first sign.
+    definitionFr: Disparition presque totale de certains globules blancs, avec un risque d’infection très grave. C’est une urgence, dont une fièvre ou un mal de gorge peut être le premier signe.
+    definitionEn: An almost complete loss of some white blood cells, with a risk of very serious infection. It is an emergency, and a fever or sore throat can be the first sign.
     seeAlso: [neutropenie]
 
   - id: aigu
@@ -126,8 +126,8 @@ terms:
     termFr: Anémie
     termEn: Anaemia
     variants: [anémies]
-    definitionFr: Manque de globules rouges ou d’hémoglobine. Elle peut rendre pâle, fatigué et essoufflé.
-    definitionEn: Too few red blood cells or too little haemoglobin. It can make you pale, tired and short of breath.
+    definitionFr: Manque de globules rouges, ou de la substance qui leur sert à porter l’oxygène. Elle peut rendre pâle, fatigué et essoufflé.
+    definitionEn: Too few red blood cells, or too little of the substance in them that carries oxygen. It can make you pale, tired and short of breath.
     seeAlso: [globule-rouge, anemie-hemolytique]
 
   - id: anemie-hemolytique
@@ -142,8 +142,8 @@ terms:
     termFr: Angine de poitrine
     termEn: Angina
     variants: [angor, angines de poitrine]
-    definitionFr: Douleur dans la poitrine quand le cœur ne reçoit pas assez de sang, aussi appelée angor. Elle n’a rien à voir avec le mal de gorge.
-    definitionEn: Chest pain that comes when the heart does not get enough blood.
+    definitionFr: Douleur dans la poitrine, aussi appelée angor, quand le cœur ne reçoit pas assez de sang. Si elle dure ou vient au repos, c’est une urgence.
+    definitionEn: Chest pain that comes when the heart does not get enough blood. If it lasts or comes at rest, it is an emergency.
     seeAlso: [coronarien, infarctus]
 
   - id: angioedeme
@@ -197,8 +197,8 @@ terms:
     termEn: Antiplatelet medicine
     variants:
       [antiagrégants plaquettaires, anti-agrégant plaquettaire, anti-agrégants plaquettaires]
-    definitionFr: Médicament qui empêche les plaquettes du sang de se coller entre elles, pour éviter les caillots.
-    definitionEn: A medicine that stops blood platelets sticking together, to prevent clots.
+    definitionFr: Médicament qui empêche les plaquettes du sang de se coller entre elles, pour éviter les caillots. Il fait aussi saigner plus facilement.
+    definitionEn: A medicine that stops blood platelets sticking together, to prevent clots. It also makes you bleed more easily.
     seeAlso: [plaquettes-sanguines, anticoagulant]
 
   - id: antiarythmique
@@ -293,8 +293,8 @@ terms:
     termFr: Antipsychotique
     termEn: Antipsychotic
     variants: [antipsychotiques]
-    definitionFr: Médicament contre les psychoses et certains troubles de l’humeur. On dit aussi neuroleptique.
-    definitionEn: A medicine for psychosis and some mood disorders. It is also called a neuroleptic.
+    definitionFr: Médicament contre les délires, les hallucinations et certains troubles de l’humeur. On dit aussi neuroleptique.
+    definitionEn: A medicine for delusions, hallucinations and some mood disorders. It is also called a neuroleptic.
     seeAlso: [psychose, neuroleptique]
 
   - id: antipyretique
@@ -389,8 +389,8 @@ terms:
     termFr: Aspartam
     termEn: Aspartame
     variants: [aspartame]
-    definitionFr: Produit qui donne un goût sucré. Il apporte de la phénylalanine, dangereuse en cas de phénylcétonurie.
-    definitionEn: A sweetener. It is a source of phenylalanine, which is dangerous for people with phenylketonuria.
+    definitionFr: Produit qui donne un goût sucré. Il est dangereux pour les personnes qui ont une maladie rare, la phénylcétonurie.
+    definitionEn: A sweetener. It is dangerous for people who have a rare illness called phenylketonuria.
     seeAlso: [phenylcetonurie]
 
   - id: asthenie
@@ -475,16 +475,16 @@ terms:
     termFr: Bronchospasme
     termEn: Bronchospasm
     variants: [bronchospasmes]
-    definitionFr: Resserrement soudain des tuyaux qui mènent l’air aux poumons. La respiration devient difficile et sifflante.
-    definitionEn: A sudden tightening of the tubes that carry air to the lungs. Breathing becomes hard and wheezy.
+    definitionFr: Resserrement soudain des tuyaux qui mènent l’air aux poumons. La respiration devient difficile et sifflante, ce qui peut être une urgence.
+    definitionEn: A sudden tightening of the tubes that carry air to the lungs. Breathing becomes hard and wheezy, which can be an emergency.
     seeAlso: [dyspnee]
 
   - id: bulleux
     termFr: Bulleux
     termEn: Blistering
     variants: [bulleuse, bulleuses]
-    definitionFr: Qui forme des cloques sur la peau.
-    definitionEn: Forming blisters on the skin.
+    definitionFr: Qui forme des cloques sur la peau. Après un médicament, cela peut annoncer une réaction grave.
+    definitionEn: Forming blisters on the skin. After a medicine, this can be the start of a serious reaction.
     seeAlso: [vesicule]
 
   - id: caillot
@@ -763,8 +763,8 @@ terms:
     termFr: Dépendance
     termEn: Dependence
     variants: [dépendances, pharmacodépendance]
-    definitionFr: Besoin de continuer à prendre un produit, au point d’avoir du mal à s’en passer.
-    definitionEn: A need to keep taking something, so that it is hard to do without it.
+    definitionFr: Besoin de continuer à prendre un produit, au point d’avoir du mal à s’en passer. L’arrêter d’un coup peut rendre malade.
+    definitionEn: A need to keep taking something, so that it is hard to do without it. Stopping suddenly can make you ill.
     seeAlso: [sevrage, accoutumance]
 
   - id: depression-respiratoire
@@ -911,8 +911,8 @@ terms:
     termFr: Embolie
     termEn: Embolism
     variants: [embolies]
-    definitionFr: Blocage soudain d’un vaisseau, le plus souvent par un caillot venu d’ailleurs dans le corps.
-    definitionEn: A sudden blockage of a blood vessel, usually by a clot that came from elsewhere in the body.
+    definitionFr: Blocage soudain d’un vaisseau, le plus souvent par un caillot venu d’ailleurs dans le corps. C’est une urgence.
+    definitionEn: A sudden blockage of a blood vessel, usually by a clot that came from elsewhere in the body. It is an emergency.
     seeAlso: [embolie-pulmonaire, caillot]
 
   - id: embolie-pulmonaire
@@ -958,8 +958,8 @@ terms:
     termFr: Épilepsie
     termEn: Epilepsy
     variants: [épilepsies, épileptique, épileptiques]
-    definitionFr: Maladie où l’activité électrique du cerveau se dérègle par crises, avec par exemple des convulsions ou des absences.
-    definitionEn: An illness in which the brain’s electrical activity is disturbed in attacks, such as seizures or blank spells.
+    definitionFr: Maladie où l’activité électrique du cerveau se dérègle par crises. Le corps peut être secoué, ou la personne cesse un moment de répondre.
+    definitionEn: An illness in which the brain’s electrical activity is disturbed in attacks. The body may jerk, or the person stops responding for a moment.
     seeAlso: [convulsion, antiepileptique]
 
   - id: epistaxis
@@ -1075,8 +1075,8 @@ terms:
     termFr: Glaucome
     termEn: Glaucoma
     variants: [glaucomes]
-    definitionFr: Maladie qui abîme le nerf de l’œil, souvent parce que la pression dans l’œil est trop forte. Elle peut faire perdre la vue.
-    definitionEn: A disease that damages the eye’s nerve, often because the pressure in the eye is too high. It can cause loss of sight.
+    definitionFr: Maladie qui abîme le nerf de l’œil, souvent par un excès de pression, et peut faire perdre la vue. Une crise soudaine, avec un œil rouge et douloureux, est une urgence.
+    definitionEn: A disease that damages the eye’s nerve, often through too much pressure, and can cause loss of sight. A sudden attack, with a red, painful eye, is an emergency.
     seeAlso: [oculaire]
 
   - id: globule-blanc
@@ -1144,8 +1144,8 @@ terms:
     termFr: Hémorragie
     termEn: Haemorrhage
     variants: [hémorragies, hémorragique, hémorragiques]
-    definitionFr: Saignement, à l’extérieur ou à l’intérieur du corps.
-    definitionEn: Bleeding, outside or inside the body.
+    definitionFr: Saignement, à l’extérieur ou à l’intérieur du corps. Il peut être grave, même s’il ne se voit pas.
+    definitionEn: Bleeding, outside or inside the body. It can be serious even when it cannot be seen.
     seeAlso: [hematome, anticoagulant]
 
   - id: heparine
@@ -1223,8 +1223,8 @@ terms:
     termFr: Hypersensibilité
     termEn: Hypersensitivity
     variants: [hypersensibilités, hypersensible, hypersensibles]
-    definitionFr: Réaction trop forte du corps à quelque chose. Pour un médicament, il s’agit d’une allergie ou d’une réaction qui y ressemble.
-    definitionEn: An overreaction of the body to something. With a medicine, it means an allergy or a reaction like one.
+    definitionFr: Réaction trop forte du corps à quelque chose. Pour un médicament, il s’agit d’une allergie ou d’une réaction qui y ressemble, parfois grave.
+    definitionEn: An overreaction of the body to something. With a medicine, it means an allergy or a reaction like one, which is sometimes serious.
     seeAlso: [anaphylaxie, urticaire]
 
   - id: hypertension
@@ -1428,8 +1428,8 @@ terms:
   - id: inr
     termFr: INR
     termEn: INR
-    definitionFr: Résultat d’une prise de sang qui mesure le temps que met le sang à coaguler. Plus il est haut, plus le sang coagule lentement.
-    definitionEn: A blood test result that measures how long blood takes to clot. The higher it is, the more slowly blood clots.
+    definitionFr: Résultat d’une prise de sang qui mesure le temps que met le sang à former un caillot. Plus il est haut, plus on risque de saigner.
+    definitionEn: A blood test result that measures how long blood takes to clot. The higher it is, the greater the risk of bleeding.
     seeAlso: [antivitamine-k]
 
   - id: instillation
@@ -1450,7 +1450,7 @@ terms:
 
   - id: insuffisance-hepatique
     termFr: Insuffisance hépatique
-    termEn: Liver failure
+    termEn: Liver impairment or failure
     variants: [insuffisances hépatiques, insuffisance hépatocellulaire]
     definitionFr: Le foie ne fait plus assez bien son travail. Certains médicaments peuvent alors s’accumuler dans le corps.
     definitionEn: The liver no longer does its job well enough. Some medicines can then build up in the body.
@@ -1458,7 +1458,7 @@ terms:
 
   - id: insuffisance-renale
     termFr: Insuffisance rénale
-    termEn: Kidney failure
+    termEn: Kidney impairment or failure
     variants: [insuffisances rénales]
     definitionFr: Les reins ne filtrent plus assez bien le sang. Des déchets et certains médicaments peuvent alors s’accumuler.
     definitionEn: The kidneys no longer filter the blood well enough. Waste and some medicines can then build up.
@@ -1595,8 +1595,8 @@ terms:
   - id: liberation-prolongee
     termFr: Libération prolongée
     termEn: Prolonged release
-    definitionFr: Se dit d’un médicament qui libère sa substance active petit à petit, pour agir plus longtemps.
-    definitionEn: Describes a medicine that lets out its active substance little by little, so that it works for longer.
+    definitionFr: Se dit d’un médicament qui libère sa substance active petit à petit, pour agir plus longtemps. Écrasé ou croqué, il peut en libérer trop d’un coup.
+    definitionEn: Describes a medicine that lets out its active substance little by little, so that it works for longer. If crushed or chewed, it can let out too much at once.
     seeAlso: [gastro-resistant]
 
   - id: libido
@@ -1979,8 +1979,8 @@ terms:
     termFr: Perforation
     termEn: Perforation
     variants: [perforations]
-    definitionFr: Trou qui se forme dans une paroi, comme celle de l’estomac, de l’intestin ou le tympan.
-    definitionEn: A hole that forms in a wall, such as that of the stomach, the bowel or the eardrum.
+    definitionFr: Trou qui se forme dans une paroi du corps, comme le tympan. Dans l’estomac ou l’intestin, c’est une urgence.
+    definitionEn: A hole that forms in a wall of the body, such as the eardrum. In the stomach or bowel, it is an emergency.
     seeAlso: [ulcere]
 
   - id: perfusion
@@ -2009,16 +2009,16 @@ terms:
     termFr: Phéochromocytome
     termEn: Phaeochromocytoma
     variants: [phéochromocytomes]
-    definitionFr: Tumeur rare d’une glande surrénale, qui peut faire monter très fort la tension.
-    definitionEn: A rare tumour of an adrenal gland that can push blood pressure very high.
+    definitionFr: Tumeur rare d’une petite glande posée sur le rein. Elle peut faire monter très fort la tension.
+    definitionEn: A rare tumour of a small gland on top of the kidney. It can push blood pressure very high.
     seeAlso: [surrenale, hypertension]
 
   - id: phlebite
     termFr: Phlébite
     termEn: Phlebitis
     variants: [phlébites, thrombophlébite, thrombophlébites]
-    definitionFr: Inflammation d’une veine, souvent bouchée par un caillot. Elle touche surtout la jambe, qui peut gonfler et faire mal.
-    definitionEn: An inflamed vein, often blocked by a clot. It mostly affects the leg, which can swell and hurt.
+    definitionFr: Inflammation d’une veine, souvent bouchée par un caillot, surtout dans la jambe, qui peut gonfler et faire mal. Le caillot peut partir vers les poumons, ce qui est grave.
+    definitionEn: An inflamed vein, often blocked by a clot, mostly in the leg, which can swell and hurt. The clot can travel to the lungs, which is serious.
     seeAlso: [thrombose, embolie-pulmonaire]
 
   - id: phosphatase-alcaline
@@ -2135,7 +2135,7 @@ terms:
 
   - id: pronostic-vital
     termFr: Pronostic vital
-    termEn: Life-threatening
+    termEn: Chances of survival
     definitionFr: Chances de rester en vie. Ce qui « engage » ou « menace » le pronostic vital peut faire mourir.
     definitionEn: The chances of staying alive. Something that threatens the “pronostic vital” can cause death.
 
@@ -2188,8 +2188,8 @@ terms:
     termFr: Purpura
     termEn: Purpura
     variants: [purpuras]
-    definitionFr: Taches rouges ou violettes dues à de petits saignements dans la peau. Elles ne s’effacent pas quand on appuie dessus.
-    definitionEn: Red or purple spots caused by small bleeds in the skin. They do not fade when pressed.
+    definitionFr: Taches rouges ou violettes, dues à de petits saignements dans la peau, qui ne s’effacent pas quand on appuie dessus. Avec de la fièvre, c’est une urgence.
+    definitionEn: Red or purple spots, caused by small bleeds in the skin, that do not fade when pressed. With a fever, it is an emergency.
     seeAlso: [thrombopenie]
 
   - id: pustule
@@ -2204,8 +2204,8 @@ terms:
     termFr: Pustulose exanthématique
     termEn: Acute generalised exanthematous pustulosis
     variants: [PEAG]
-    definitionFr: 'Réaction rare et grave à un médicament : la peau rougit vite et se couvre de petits boutons de pus, avec de la fièvre.'
-    definitionEn: 'A rare, serious reaction to a medicine: the skin quickly turns red and is covered in small pus-filled spots, with fever.'
+    definitionFr: 'Réaction rare et grave à un médicament : la peau rougit vite et se couvre de petits boutons de pus, avec de la fièvre. C’est une urgence.'
+    definitionEn: 'A rare, serious reaction to a medicine: the skin quickly turns red and is covered in small pus-filled spots, with fever. It is an emergency.'
     seeAlso: [pustule]
 
   - id: radiotherapie
@@ -2260,8 +2260,8 @@ terms:
     termFr: Rétention urinaire
     termEn: Urinary retention
     variants: [rétention d’urine, rétention d’urines]
-    definitionFr: La vessie n’arrive pas à se vider, en partie ou pas du tout.
-    definitionEn: The bladder cannot empty, either fully or at all.
+    definitionFr: La vessie se vide mal, ou plus du tout. Ne plus pouvoir uriner du tout est une urgence.
+    definitionEn: The bladder empties poorly, or not at all. Being unable to pass any urine is an emergency.
     seeAlso: [miction, prostate]
 
   - id: retine
@@ -2296,10 +2296,10 @@ terms:
 
   - id: secable
     termFr: Sécable
-    termEn: Scored
+    termEn: Divisible
     variants: [sécables, quadrisécable, quadrisécables]
-    definitionFr: Se dit d’un comprimé marqué d’une rainure pour être coupé.
-    definitionEn: Describes a tablet with a groove so that it can be split.
+    definitionFr: 'Se dit d’un comprimé prévu pour être coupé en parts égales. Une rainure ne suffit pas à le savoir : certaines aident seulement à avaler le comprimé.'
+    definitionEn: 'Describes a tablet designed to be split into equal doses. A groove alone does not prove this: some only make the tablet easier to swallow.'
     seeAlso: [comprime-pellicule]
 
   - id: sedatif
@@ -2307,7 +2307,7 @@ terms:
     termEn: Sedative
     variants: [sédative, sédatifs, sédatives]
     definitionFr: Qui calme et peut donner envie de dormir.
-    definitionEn: Calming, and likely to make you sleepy.
+    definitionEn: Calming, and able to make you sleepy.
     seeAlso: [sedation, hypnotique]
 
   - id: sedation
@@ -2539,8 +2539,8 @@ terms:
     termFr: Thrombose
     termEn: Thrombosis
     variants: [thromboses, thrombotique, thrombotiques]
-    definitionFr: Formation d’un caillot qui bouche une veine ou une artère.
-    definitionEn: A clot that forms in a vein or artery and blocks it.
+    definitionFr: Formation d’un caillot qui bouche une veine ou une artère. Cela peut être grave.
+    definitionEn: A clot that forms in a vein or artery and blocks it. This can be serious.
     seeAlso: [phlebite, embolie]
 
   - id: thyroide
@@ -2555,8 +2555,8 @@ terms:
     termFr: Topique
     termEn: Topical
     variants: [topiques]
-    definitionFr: Qui agit là où on l’applique, par exemple sur la peau.
-    definitionEn: Working where it is applied, for example on the skin.
+    definitionFr: Qui s’applique sur une zone du corps, comme la peau, pour agir sur place. Une partie peut quand même passer dans le sang.
+    definitionEn: Applied to one area of the body, such as the skin, to work there. Some can still get into the blood.
     seeAlso: [systemique, cutane]
 
   - id: torsade-de-pointes
@@ -2603,7 +2603,7 @@ terms:
     termFr: Tuberculose
     termEn: Tuberculosis
     definitionFr: Infection contagieuse due à une bactérie, qui touche surtout les poumons.
-    definitionEn: A catching bacterial infection that mainly affects the lungs.
+    definitionEn: An infection by bacteria that spreads between people and mainly affects the lungs.
 
   - id: ulceration
     termFr: Ulcération
