@@ -1,5 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { getEncoding } from 'encoding-sniffer';
+import { decodeBuffer } from 'encoding-sniffer';
 import { LeafletRejection } from './LeafletRejection.ts';
 
 const NOTICE_PANEL_PATTERN = /\sid=["']?tabpanel-notice-panel\b/;
@@ -26,8 +25,7 @@ const extractBody = (html: string): string => {
  * A page nests the leaflet as a whole document, next to the professional summary (RCP).
  */
 export const extractDocument = (bytes: Buffer): string | undefined => {
-  // iconv-lite and Node 20 both lose Windows-1252 bytes that are digits in Wingdings (0x81 is ①).
-  const html = new TextDecoder(getEncoding(bytes)).decode(bytes);
+  const html = decodeBuffer(bytes);
 
   const panelMatch = NOTICE_PANEL_PATTERN.exec(html);
   if (panelMatch) {
