@@ -1,5 +1,4 @@
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,7 +15,6 @@ import {
   getPinnedWidth,
   sumWidths,
 } from '../../features/leaflet/getColumnWidths';
-import { hasParallelLines } from '../../features/leaflet/hasParallelLines';
 import {
   collectTextBlocks,
   type LeafletBlock,
@@ -123,9 +121,6 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
 
   return (
     <View style={styles.container}>
-      {hasParallelLines(table) && (
-        <Chip icon={TriangleAlert} tone="warning" label={t('tableAlignmentWarning')} />
-      )}
       {isScrollable && <Chip icon={MoveHorizontal} tone="accent" label={t('tableScrollHint')} />}
       <View style={[styles.frame, { borderColor: colors.tableBorder }]}>
         <Animated.ScrollView

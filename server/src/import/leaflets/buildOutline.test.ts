@@ -27,11 +27,21 @@ describe('lists', () => {
     buildFontSpan('"Courier New"', `o${MARKER_TAB}`),
     buildFontSpan('Wingdings', `§${MARKER_TAB}`),
     buildFontSpan('Symbol', `·${MARKER_TAB}`) + '- ',
+    `<img src="a.png" alt="*">${MARKER_TAB}`,
     '&#xF0B7; ',
     '- ',
     '• ',
   ])('reads %s as a bullet', marker => {
     expect(convertBlocks(buildParagraph(`${marker}nausées`))).toBe('<ul><li>nausées</li></ul>');
+  });
+
+  it.each([
+    ['25', 'mg/mL'],
+    ['1-', '2 comprimés'],
+  ])('keeps the number of "%s %s" that Word turned into a marker', (marker, text) => {
+    expect(convertBlocks(buildParagraph(marker + MARKER_TAB + text))).toBe(
+      `<p>${marker} ${text}</p>`,
+    );
   });
 
   it.each(['- 20 °C au plus', '1 - 2 comprimés', '2.5 mg', '* chez l’adulte', 'a) le matin'])(

@@ -1,5 +1,6 @@
 import { detectHeading } from './detectHeading.ts';
 import type { Block, Paragraph, Table, TableCell, TextRun } from './sourceBlocks.ts';
+import { splitStackedRows } from './splitStackedRows.ts';
 import { isStyledThroughout, normalizeRuns, sliceRuns } from './textRuns.ts';
 
 export type TextNode = { tag: 'p' | 'h3' | 'h4'; runs: TextRun[] };
@@ -16,7 +17,8 @@ type OpenList = { list: ListNode; lastItem: ListItem; itemChildren: OutlineNode[
 const INDENT_TOLERANCE_POINTS = 8;
 
 // Arrows, ticks, boxes and letters carry a meaning or are referred to, so they stay in the text.
-const GENERATED_MARKER_PATTERN = /^(?:[•·o▪■●○◦◆♦❖➢\-‐‑–—−]|([1-9]\d?) ?[.)-]?)$/;
+// Word also turns the number of "25 mg" or "1- 2 comprimés" into a marker, which a dot would alter.
+const GENERATED_MARKER_PATTERN = /^(?:[•·o▪■●○◦◆♦❖➢\-‐‑–—−]|([1-9]\d?) ?[.)])$/;
 // A typed dash before a number may be a minus sign, and "1 - 2" is a range.
 const TYPED_MARKER_PATTERN = /^(?:[•·▪■●○◦]\s?|[-‐‑–—]\s?(?=\p{L})|o\s|([1-9]\d?)[.)]\s(?!\d))/u;
 const SECOND_BULLET_PATTERN = /^\s?[•·-]\s(?=\p{L})/u;
@@ -78,7 +80,7 @@ const buildTable = (table: Table, isInCell: boolean): OutlineNode[] => {
     const frame = { children, isHeader: false, colspan: 1, rowspan: 1 };
     return isInCell ? children : [{ tag: 'table', rows: [[frame]] }];
   }
-  const rows = removeEmptyRows(table.rows);
+  const rows = splitStackedRows(removeEmptyRows(table.rows));
   const [firstRow = []] = rows;
   const headerHeight = Math.max(...firstRow.map(cell => cell.rowspan));
   const hasHeader =

@@ -86,6 +86,8 @@ export const decodeCharacters = (text: string, fontFamily = ''): string => {
     .replaceAll('\uF0B7', '•')
     // Word's control code for a non-breaking hyphen.
     .replaceAll('\x1E', '\u2011')
+    // A tab between words is a column gap. Elsewhere it indents the markup.
+    .replace(/(?<=\S)\t+(?=\S)/g, '\u00A0'.repeat(3))
     .replace(/[^\S\u00A0\u202F]/g, ' ')
     .replace(/[\p{Cc}\u200B\uFFFC]|(?<!\d)\u00AD/gu, '');
 

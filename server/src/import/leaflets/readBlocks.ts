@@ -16,6 +16,7 @@ import {
   type SourceElement,
   type SourceNode,
 } from './parseMarkup.ts';
+import { rejectSpaceColumns } from './rejectSpaceColumns.ts';
 import {
   ILLUSTRATION_CHARACTER,
   type Block,
@@ -43,6 +44,9 @@ const BLOCK_TAG_PATTERN =
 
 /** Word exports a text box as an image, with the words in its `alt` after this prefix. */
 const TEXT_BOX_PATTERN = /^(?:zone de texte|text box) ?:(.*)$/is;
+
+const PICTURE_BULLET_ALT = '*';
+const BARE_BULLET_PATTERN = /^[•·]$/;
 
 const isHidden = (element: SourceElement, declarations: Declarations): boolean =>
   IGNORED_TAG_PATTERN.test(element.tagName) ||
@@ -129,19 +133,35 @@ export const readBlocks = (
   let pendingRuns: TextRun[] = [];
   let generatedMarker: string | undefined;
   let itemMarker: string | undefined;
+  let isAfterBlankLine = false;
 
   const endParagraph = ({ format }: Context) => {
+    rejectSpaceColumns(joinRuns(pendingRuns));
     let runs = normalizeRuns(pendingRuns);
-    if (runs.length > 0) {
+    if (BARE_BULLET_PATTERN.test(joinRuns(runs))) {
+      isAfterBlankLine = true;
+    } else if (runs.length > 0) {
       if (itemMarker !== undefined) {
         runs = [{ text: `${itemMarker} `, style: {} }, ...runs];
         generatedMarker = itemMarker;
         itemMarker = undefined;
       }
-      blocks.push({ kind: 'paragraph', runs, text: joinRuns(runs), generatedMarker, ...format });
+      const text = joinRuns(runs);
+      blocks.push({ kind: 'paragraph', runs, text, generatedMarker, isAfterBlankLine, ...format });
+      isAfterBlankLine = false;
     }
     pendingRuns = [];
     generatedMarker = undefined;
+  };
+
+  const visitLineBreak = (context: Context) => {
+    const lineStartIndex = pendingRuns.findLastIndex(run => run.text === '\n') + 1;
+    if (joinRuns(pendingRuns.slice(lineStartIndex)).trim() === '') {
+      endParagraph(context);
+      isAfterBlankLine = true;
+    } else {
+      pendingRuns.push({ text: '\n', style: context.style });
+    }
   };
 
   // Items of an HTML list take the form of Word's, so that one module nests both.
@@ -173,7 +193,9 @@ export const readBlocks = (
     const visitChildren = () => element.childNodes.forEach(child => visitNode(child, context));
 
     if (tagName === 'br') {
-      pendingRuns.push({ text: '\n', style: context.style });
+      visitLineBreak(context);
+    } else if (tagName === 'img' && getAttribute(element, 'alt') === PICTURE_BULLET_ALT) {
+      pendingRuns.push({ text: '•', style: {} });
     } else if (IMAGE_TAG_PATTERN.test(tagName)) {
       pendingRuns.push({ text: ` ${ILLUSTRATION_CHARACTER} `, style: {} });
       const boxText = TEXT_BOX_PATTERN.exec(getAttribute(element, 'alt') ?? '')?.[1];
@@ -192,8 +214,10 @@ export const readBlocks = (
       endParagraph(context);
     } else if (BLOCK_TAG_PATTERN.test(tagName)) {
       endParagraph(parentContext);
+      const blockCount = blocks.length;
       visitChildren();
       endParagraph(context);
+      isAfterBlankLine ||= blocks.length === blockCount;
     } else {
       visitChildren();
     }

@@ -24,6 +24,7 @@ export type Paragraph = {
   firstLineIndent: number;
   /** The text before the tab of a Word list item, such as "•" or "2.". It is also in `runs`. */
   generatedMarker?: string;
+  isAfterBlankLine: boolean;
 };
 
 export type TableCell = {

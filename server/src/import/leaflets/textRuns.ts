@@ -1,4 +1,4 @@
-import type { TextRun, TextStyle } from './sourceBlocks.ts';
+import type { Paragraph, TextRun, TextStyle } from './sourceBlocks.ts';
 
 const hasSameStyle = (first: TextStyle, second: TextStyle): boolean =>
   !first.isBold === !second.isBold &&
@@ -67,6 +67,25 @@ export const sliceRuns = (runs: TextRun[], characterCount: number): TextRun[] =>
     remainingCount = Math.max(0, remainingCount - text.length);
     return slicedText === '' ? [] : [{ text: slicedText, style }];
   });
+};
+
+/** Returns one paragraph for each line of `paragraph`. */
+export const splitLines = (paragraph: Paragraph): Paragraph[] => {
+  const lines: TextRun[][] = [[]];
+  for (const { text, style } of paragraph.runs) {
+    text.split('\n').forEach((lineText, index) => {
+      if (index > 0) {
+        lines.push([]);
+      }
+      lines.at(-1)?.push({ text: lineText, style });
+    });
+  }
+  return lines.map(normalizeRuns).map((runs, index) => ({
+    ...paragraph,
+    ...(index > 0 && { generatedMarker: undefined, isAfterBlankLine: false }),
+    runs,
+    text: joinRuns(runs),
+  }));
 };
 
 /** Whether every run that holds a letter or digit satisfies `predicate`. */
