@@ -30,7 +30,13 @@ export type Tables = EntityTables & {
     format_version: number;
   };
   catalog_file: { snapshot_id: number; gzipped_bytes: Buffer };
-  catalog_version: { version: number; snapshot_id: number; published_at: Generated<Date> };
+  catalog_version: {
+    version: number;
+    snapshot_id: number;
+    published_at: Generated<Date>;
+    /** For a rollback: the imported version whose content it republished. */
+    restored_version: number | null;
+  };
   /** A response of `GET /leaflets/{cis}`, shared by the snapshots in which it is unchanged. */
   leaflet_document: Omit<LeafletRow, 'cis' | 'revision'> & { hash: string; gzipped_bytes: Buffer };
   leaflet: { snapshot_id: number; cis: string; document_hash: string };

@@ -17,6 +17,16 @@ const pruneSnapshots = async ({ database }: Session) => {
   }
 };
 
+const pruneLeafletConversions = ({ database }: Session, snapshotId: number) =>
+  database
+    .deleteFrom('leaflet_conversion')
+    .where(
+      'cis',
+      'not in',
+      database.selectFrom('medication').select('cis').where('snapshot_id', '=', snapshotId),
+    )
+    .execute();
+
 const pruneLeafletDocuments = ({ database }: Session) =>
   database
     .deleteFrom('leaflet_document')
@@ -34,18 +44,20 @@ export const publishSnapshot = async (
   session: Session,
   snapshotId: number,
   latestVersion: CatalogVersion | undefined,
+  restoredVersion: number | null = null,
 ): Promise<number> => {
   const { database } = session;
   const version = (latestVersion?.version ?? 0) + 1;
   await database
     .insertInto('catalog_version')
-    .values({ version, snapshot_id: snapshotId })
+    .values({ version, snapshot_id: snapshotId, restored_version: restoredVersion })
     .execute();
   await database
     .deleteFrom('catalog_version')
     .where('version', '<=', version - RETAINED_VERSION_COUNT)
     .execute();
   await pruneSnapshots(session);
+  await pruneLeafletConversions(session, snapshotId);
   await pruneLeafletDocuments(session);
   return version;
 };

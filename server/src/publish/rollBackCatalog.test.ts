@@ -3,16 +3,19 @@ import { expect, it } from 'vitest';
 import { createLeafletHtml, createSourceDirectory } from '../../test/createSourceDirectory.ts';
 import { startTestServer } from '../../test/startTestServer.ts';
 import { useTestDatabase } from '../../test/useTestDatabase.ts';
-import { importCatalog } from './importCatalog.ts';
 import { rollBackCatalog } from './rollBackCatalog.ts';
 
 const database = useTestDatabase();
 
+const publishLeafletText = (text: string) => {
+  const source = createSourceDirectory();
+  source.writeLeaflet('90000001', createLeafletHtml(`Indiqué dans la ${text}.`));
+  return database.runImport(source);
+};
+
 const publishVersions = async (versionCount: number) => {
-  const { sourceDirectory, writeLeaflet } = createSourceDirectory();
   for (let version = 1; version <= versionCount; version++) {
-    writeLeaflet('90000001', createLeafletHtml(`Indiqué dans la version ${version}.`));
-    await importCatalog({ databaseUrl: database.databaseUrl, sourceDirectory });
+    await publishLeafletText(`version ${version}`);
   }
 };
 
@@ -40,6 +43,20 @@ it('goes further back when repeated', async () => {
   await publishVersions(3);
   await rollBack();
   expect(await rollBack()).toEqual({ targetVersion: 1, version: 5 });
+});
+
+it('undoes an import that repeated earlier content', async () => {
+  await publishVersions(3);
+  await publishLeafletText('version 2');
+  expect(await rollBack()).toEqual({ targetVersion: 3, version: 5 });
+});
+
+it('does not return to content that an earlier rollback undid', async () => {
+  await publishVersions(3);
+  await rollBack();
+  await publishLeafletText('correction');
+  await rollBack();
+  expect(await rollBack()).toEqual({ targetVersion: 1, version: 7 });
 });
 
 it('lists the retained versions when the target does not exist', async () => {

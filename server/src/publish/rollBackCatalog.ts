@@ -4,9 +4,12 @@ import { publishSnapshot } from './publishSnapshot.ts';
 import { type PublishOptions, withPublishLock } from './withPublishLock.ts';
 
 type RollbackOptions = PublishOptions & {
-  /** Defaults to the latest version whose content is older than the served content. */
+  /** Defaults to the version that was served before the present content was imported. */
   targetVersion?: number;
 };
+
+const getImportedVersion = ({ version, restored_version }: CatalogVersion) =>
+  restored_version ?? version;
 
 const formatVersion = ({ version, published_at }: CatalogVersion) =>
   `  ${version}, published ${published_at.toISOString()}`;
@@ -19,9 +22,11 @@ export const rollBackCatalog = ({ targetVersion, ...options }: RollbackOptions) 
     if (latest === undefined) {
       throw new CommandError('No catalog is published.');
     }
-    // Comparing snapshots makes a second rollback go further back, instead of undoing the first.
+    // A second rollback goes further back, instead of undoing the first.
     const target = versions.find(({ version, snapshot_id }) =>
-      targetVersion === undefined ? snapshot_id < latest.snapshot_id : version === targetVersion,
+      targetVersion === undefined
+        ? version < getImportedVersion(latest) && snapshot_id !== latest.snapshot_id
+        : version === targetVersion,
     );
     if (target === undefined) {
       const cause =
@@ -37,6 +42,11 @@ export const rollBackCatalog = ({ targetVersion, ...options }: RollbackOptions) 
         `The content of version ${target.version} is already served, as version ${latest.version}.`,
       );
     }
-    const version = await publishSnapshot(session, target.snapshot_id, latest);
+    const version = await publishSnapshot(
+      session,
+      target.snapshot_id,
+      latest,
+      getImportedVersion(target),
+    );
     return { targetVersion: target.version, version };
   });
