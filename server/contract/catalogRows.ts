@@ -23,9 +23,9 @@ export type DatasetId =
 
 export type Publisher = 'bdpm' | 'ansm' | 'has' | 'prescrire';
 
-/** A dataset that the source lacks has no row, and the app omits its facts. */
-export type DatasetRow = {
-  id: DatasetId;
+/** `leaflets` has no row when no leaflet is published. */
+export type DatasetRow<Id = DatasetId> = {
+  id: Id;
   publisher: Publisher;
   /** The publisher's update date, not the import's. */
   updated_at: string;

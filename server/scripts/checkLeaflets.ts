@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { program } from 'commander';
+import { resolveCallerPath } from '../src/commands/resolveCallerPath.ts';
 import { compareWithSource } from '../src/import/leaflets/check/compareWithSource.ts';
 import { convertLeaflet } from '../src/import/leaflets/convertLeaflet.ts';
 
@@ -8,11 +9,11 @@ const MIN_PUBLISH_RATE = 0.99;
 
 const { sourceDirectory } = program
   .description('Converts every leaflet and compares its words and symbols with the source file.')
-  .requiredOption('--source-directory <directory>', 'holds leaflets/<cis>.html')
+  .requiredOption('--source-directory <directory>', 'holds leaflets/<cis>.html', resolveCallerPath)
   .parse()
   .opts<{ sourceDirectory: string }>();
 
-const leafletDirectory = path.resolve(process.env.INIT_CWD ?? '', sourceDirectory, 'leaflets');
+const leafletDirectory = path.join(sourceDirectory, 'leaflets');
 const fileNames = statSync(leafletDirectory, { throwIfNoEntry: false })?.isDirectory()
   ? readdirSync(leafletDirectory).filter(fileName => /^\d{8}\.html$/.test(fileName))
   : [];

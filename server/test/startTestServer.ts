@@ -5,6 +5,9 @@ import { onTestFinished } from 'vitest';
 import { startServer, type Timeouts } from '../src/http/startServer.ts';
 import { parseSettings, serverSettingsSchema } from '../src/settings.ts';
 
+/** Only a test that sets a timeout should reach one, however busy the machine is. */
+const LONG_TIMEOUTS = { queryMs: 50_000, shutdownMs: 50_000 };
+
 /** Starts the server on a free port until the current test ends, and captures its log. */
 export const startTestServer = async (
   databaseUrl: string,
@@ -17,7 +20,7 @@ export const startTestServer = async (
     PORT: '0',
     ...environment,
   });
-  const server = await startServer(settings, logger, timeouts);
+  const server = await startServer(settings, logger, { ...LONG_TIMEOUTS, ...timeouts });
   let stopPromise: Promise<void> | undefined;
   const stopServer = () => (stopPromise ??= server.stopServer());
   onTestFinished(stopServer);

@@ -36,6 +36,10 @@ const createSources = recordsById =>
         presentations: [],
         composition: [],
         evaluations: [],
+        generics: [],
+        prescriptionConditions: [],
+        shortages: [],
+        safetyNotices: [],
         ...recordsById,
       }).map(([id, records]) => [id, { updatedAt: '2026-09-29', records, skippedCounts: {} }]),
     ),
@@ -121,14 +125,8 @@ it('omits the shortage of a medication that is back in stock', () => {
 });
 
 describe('datasets', () => {
-  it('has no row for a dataset that the source lacks', () => {
-    expect(buildRows({}).dataset.map(row => row.id)).toEqual([
-      'medications',
-      'presentations',
-      'composition',
-      'evaluations',
-      'avoidList',
-    ]);
+  it('has no row for leaflets when none is published', () => {
+    expect(buildRows({}).dataset.map(row => row.id)).not.toContain('leaflets');
   });
 
   it('dates the leaflets by the most recent one', () => {

@@ -14,10 +14,11 @@ import type {
   PresentationRecord,
   SafetyNoticeRecord,
   ShortageRecord,
+  SourceDataset,
   SourceRecords,
 } from '../import/sourceRecords.ts';
 import { buildSubstanceRows } from '../import/substances/buildSubstanceRows.ts';
-import { buildMedicationRows, toSqlBoolean } from './buildMedicationRows.ts';
+import { buildMedicationRows, toNullableSqlBoolean } from './buildMedicationRows.ts';
 import { groupBy } from './groupBy.ts';
 import { listDatasets } from './listDatasets.ts';
 
@@ -34,7 +35,7 @@ const buildPresentationRow = (record: PresentationRecord): PresentationRow => ({
   cip7: record.cip7,
   cis: record.cis,
   label: record.label,
-  is_marketed: record.isMarketed === null ? null : toSqlBoolean(record.isMarketed),
+  is_marketed: toNullableSqlBoolean(record.isMarketed),
   price_cents: record.priceCents,
   reimbursement_rates: record.reimbursementRates.join(';'),
 });
@@ -71,16 +72,18 @@ const buildSafetyNoticeRow = (record: SafetyNoticeRecord): SafetyNoticeRow => ({
   source_url: record.sourceUrl,
 });
 
+export const buildDatasetRow = <Id>(
+  dataset: SourceDataset<unknown> & { id: Id },
+): DatasetRow<Id> => ({
+  id: dataset.id,
+  publisher: dataset.publisher,
+  updated_at: dataset.updatedAt,
+  url: dataset.url,
+  record_count: dataset.records.length,
+});
+
 const buildDatasetRows = ({ sources, leafletRows, avoidList }: CatalogInput): DatasetRow[] => {
-  const rows = listDatasets(sources).map(
-    ({ id, publisher, updatedAt, url, records }): DatasetRow => ({
-      id,
-      publisher,
-      updated_at: updatedAt,
-      url,
-      record_count: records.length,
-    }),
-  );
+  const rows: DatasetRow[] = listDatasets(sources).map(buildDatasetRow);
   const latestLeafletDate = leafletRows
     .map(row => row.updated_at)
     .sort()
@@ -108,9 +111,9 @@ export const buildCatalogRows = (input: CatalogInput): CatalogRows => {
     evaluation: evaluationRows,
     substance: substances,
     ingredient: ingredients,
-    generic_reference: buildGenericReferenceRows(sources.generics?.records ?? []),
-    shortage: buildShortageRows(sources.shortages?.records ?? []),
-    safety_notice: (sources.safetyNotices?.records ?? []).map(buildSafetyNoticeRow),
+    generic_reference: buildGenericReferenceRows(sources.generics.records),
+    shortage: buildShortageRows(sources.shortages.records),
+    safety_notice: sources.safetyNotices.records.map(buildSafetyNoticeRow),
     avoid_entry: input.avoidList.entries,
     leaflet: input.leafletRows,
     glossary_term: input.glossaryRows,

@@ -11,18 +11,21 @@ import { splitMedicationName } from './splitMedicationName.ts';
 const PRESCRIPTION_CONDITION_PATTERN =
   /^liste I{1,2}\b|^stupéfiant|^(?:renouvellement de la )?prescription |^médicament soumis à prescription|ordonnance sécurisée|usage hospitalier/i;
 
-export const toSqlBoolean = (value: boolean): SqlBoolean => (value ? 1 : 0);
+const toSqlBoolean = (value: boolean): SqlBoolean => (value ? 1 : 0);
+
+export const toNullableSqlBoolean = (value: boolean | null): SqlBoolean | null =>
+  value === null ? null : toSqlBoolean(value);
 
 /** Builds the medications with their ratings, and their evaluations. */
 export const buildMedicationRows = (sources: SourceRecords) => {
   const evaluationsByCis = groupBy(sources.evaluations.records, ({ cis }) => cis);
   const prescriptionCisCodes = new Set(
-    sources.prescriptionConditions?.records
+    sources.prescriptionConditions.records
       .filter(({ condition }) => PRESCRIPTION_CONDITION_PATTERN.test(condition))
       .map(({ cis }) => cis),
   );
   const genericCisCodes = new Set(
-    sources.generics?.records.filter(({ role }) => role === 'generic').map(({ cis }) => cis),
+    sources.generics.records.filter(({ role }) => role === 'generic').map(({ cis }) => cis),
   );
 
   const medicationRows: MedicationRow[] = [];
@@ -42,7 +45,7 @@ export const buildMedicationRows = (sources: SourceRecords) => {
       holder: medication.holder,
       authorisation_status: medication.authorisationStatus,
       has_agency_alert: toSqlBoolean(medication.hasAgencyAlert),
-      is_marketed: isMarketed === null ? null : toSqlBoolean(isMarketed),
+      is_marketed: toNullableSqlBoolean(isMarketed),
       is_prescription_only: toSqlBoolean(prescriptionCisCodes.has(cis)),
       is_generic: toSqlBoolean(genericCisCodes.has(cis)),
       best_grade: rating.bestGrade,

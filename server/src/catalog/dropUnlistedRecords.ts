@@ -16,15 +16,14 @@ export const dropUnlistedRecords = (sources: SourceRecords): SourceRecords => {
     return { ...dataset, records, skippedCounts };
   };
 
-  const { generics, prescriptionConditions, shortages, safetyNotices } = sources;
   return {
-    medications: sources.medications,
+    ...sources,
     presentations: filterDataset(sources.presentations),
     composition: filterDataset(sources.composition),
     evaluations: filterDataset(sources.evaluations),
-    generics: generics && filterDataset(generics),
-    prescriptionConditions: prescriptionConditions && filterDataset(prescriptionConditions),
-    shortages: shortages && filterDataset(shortages),
-    safetyNotices: safetyNotices && filterDataset(safetyNotices),
+    generics: filterDataset(sources.generics),
+    prescriptionConditions: filterDataset(sources.prescriptionConditions),
+    shortages: filterDataset(sources.shortages),
+    safetyNotices: filterDataset(sources.safetyNotices),
   };
 };

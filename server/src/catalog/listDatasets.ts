@@ -1,4 +1,4 @@
-import type { SourceDataset, SourceDatasetId, SourceRecords } from '../import/sourceRecords.ts';
+import type { SourceDatasetId, SourceRecords } from '../import/sourceRecords.ts';
 
 const SOURCE_DATASET_IDS: SourceDatasetId[] = [
   'medications',
@@ -11,9 +11,6 @@ const SOURCE_DATASET_IDS: SourceDatasetId[] = [
   'safetyNotices',
 ];
 
-/** Lists the datasets that the source publishes, in a fixed order. */
+/** Lists the datasets that the catalog credits, in a fixed order. */
 export const listDatasets = (sources: SourceRecords) =>
-  SOURCE_DATASET_IDS.flatMap(id => {
-    const dataset: SourceDataset<unknown> | undefined = sources[id];
-    return dataset === undefined ? [] : [{ id, ...dataset }];
-  });
+  SOURCE_DATASET_IDS.map(id => ({ id, ...sources[id] }));

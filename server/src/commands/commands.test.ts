@@ -11,7 +11,6 @@ import { createTestDatabase } from '../../test/createTestDatabase.ts';
 import { spawnCommand } from '../../test/spawnCommand.ts';
 import { startDatabaseProxy } from '../../test/startDatabaseProxy.ts';
 import { useTestDatabase } from '../../test/useTestDatabase.ts';
-import { importCatalog } from '../publish/importCatalog.ts';
 
 const database = useTestDatabase();
 
@@ -22,9 +21,6 @@ const runCommand = (name: string, commandArguments: string[] = [], environment =
 const runImportCommand = ({ sourceDirectory }, ...flags: string[]) =>
   runCommand('import', ['--source-directory', sourceDirectory, ...flags]);
 
-const publishSource = ({ sourceDirectory }) =>
-  importCatalog({ databaseUrl: database.databaseUrl, sourceDirectory });
-
 describe('import', () => {
   it("resolves a relative path from the caller's directory", async () => {
     const { dir, base } = path.parse(createSourceDirectory().sourceDirectory);
@@ -34,19 +30,28 @@ describe('import', () => {
     expect(output).toMatch(/Published version 1\.\n$/);
   });
 
-  it('reports rule matches, counts by reason and rejected leaflets', async () => {
+  it('reports what each avoid rule matched', async () => {
+    const { output } = await runImportCommand(createSourceDirectory());
+    expect(output).toMatch(/oxomémazine.*: 1\n {4}TUSSIVAL/);
+  });
+
+  it('reports the rows read, imported and skipped, by reason', async () => {
     const source = createSourceDirectory();
     source.editFile('bdpm/CIS_HAS_SMR_bdpm.txt', text => text.replace('90000001', '99999999'));
+    const { output } = await runImportCommand(source);
+    expect(output).toContain('evaluations: 40 read, 39 imported, 1 skipped\n  CIS not listed: 1');
+  });
+
+  it('reports each rejected leaflet', async () => {
+    const source = createSourceDirectory();
     source.writeLeaflet('90000002', INCOMPLETE_LEAFLET_HTML);
     const { output } = await runImportCommand(source);
-    expect(output).toMatch(/oxomémazine.*: 1\n {4}TUSSIVAL/);
-    expect(output).toContain('evaluations: 40 read, 39 imported, 1 skipped\n  CIS not listed: 1');
     expect(output).toMatch(/Rejected leaflets: 1\n {2}90000002: \S/);
   });
 
   it('prints the changes of a dry run', async () => {
     const source = createSourceDirectory();
-    await publishSource(source);
+    await database.runImport(source);
     source.editFile('bdpm/CIS_HAS_SMR_bdpm.txt', text =>
       text.replace('\tImportant\t', '\tFaible\t'),
     );
@@ -71,9 +76,9 @@ describe('import', () => {
 
 it('rolls back to the given version', async () => {
   const source = createSourceDirectory();
-  await publishSource(source);
+  await database.runImport(source);
   source.renameFirstMedication('CALMOREX FORT');
-  await publishSource(source);
+  await database.runImport(source);
   expect(await runCommand('rollback', ['--to-version', '1'])).toEqual({
     exitCode: 0,
     output: 'Published the content of version 1 as version 3.\n',

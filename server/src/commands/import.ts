@@ -1,9 +1,9 @@
 import { InvalidArgumentError, program } from 'commander';
 import { z } from 'zod';
 
-import { MAX_ROW_DROP_PERCENT } from '../publish/describeRowDrops.ts';
 import { formatImportResult } from '../publish/formatImportResult.ts';
 import { importCatalog } from '../publish/importCatalog.ts';
+import { MAX_ROW_DROP_PERCENT } from '../rowDrop.ts';
 import { databaseSettingsSchema, parseSettings } from '../settings.ts';
 import { resolveCallerPath } from './resolveCallerPath.ts';
 import { runCommand } from './runCommand.ts';
@@ -25,6 +25,7 @@ const options = program
     '--allow-row-drop',
     `accept a dataset that lost over ${MAX_ROW_DROP_PERCENT}% of its rows`,
   )
+  .option('--allow-older-sources', 'accept a file dated earlier than the published one')
   .option('--verbose', 'print every medication of each list in the report')
   .parse()
   .opts<{
@@ -32,6 +33,7 @@ const options = program
     sourceDate?: string;
     dryRun?: boolean;
     allowRowDrop?: boolean;
+    allowOlderSources?: boolean;
     verbose?: boolean;
   }>();
 
@@ -42,10 +44,11 @@ await runCommand(async () => {
     sourceDate: options.sourceDate,
     isDryRun: options.dryRun,
     isRowDropAllowed: options.allowRowDrop,
+    isOlderSourceAllowed: options.allowOlderSources,
     onProgress: console.log,
   });
   console.log(`\n${formatImportResult(result, { isVerbose: options.verbose })}`);
-  if (result.rowDrops.length > 0) {
+  if (result.regressions.length > 0) {
     process.exitCode = 1;
   }
 });

@@ -1,23 +1,19 @@
-import { InvalidArgumentError, program } from 'commander';
+import { program } from 'commander';
 
 import { rollBackCatalog } from '../publish/rollBackCatalog.ts';
 import { databaseSettingsSchema, parseSettings } from '../settings.ts';
+import { createIntegerParser } from './createIntegerParser.ts';
 import { runCommand } from './runCommand.ts';
 
-const parseVersion = (text: string) => {
-  if (!/^[1-9]\d*$/.test(text)) {
-    throw new InvalidArgumentError('Expected a positive integer.');
-  }
-  return Number(text);
-};
+const MAX_VERSION = 2 ** 31 - 1;
 
 const { toVersion } = program
   .name('npm run rollback --')
   .description("Republishes an earlier version's catalog and leaflets under a higher version.")
   .option(
     '--to-version <number>',
-    'defaults to the latest version with older content',
-    parseVersion,
+    'defaults to the content that was served before',
+    createIntegerParser(1, MAX_VERSION),
   )
   .parse()
   .opts<{ toVersion?: number }>();

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import path from 'node:path';
 import PQueue from 'p-queue';
+import { computeHash } from '../computeHash.ts';
 import { InputError } from '../import/InputError.ts';
 import { MAX_LEAFLET_BYTES } from '../import/leaflets/convertLeaflet.ts';
 import { collectRecords } from '../import/sources/collectRecords.ts';
@@ -70,8 +70,6 @@ const listLeaflets = async (
   return [...new Map(records.map(leaflet => [leaflet.cis, leaflet])).values()];
 };
 
-const computeSha256 = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
-
 // Hashing the local file, rather than recording what was fetched, makes any run resume the last.
 const downloadLeaflet = async (
   fetchUrl: Fetcher,
@@ -80,14 +78,14 @@ const downloadLeaflet = async (
 ): Promise<DownloadOutcome> => {
   const filePath = path.join(outputDirectory, 'leaflets', `${cis}.html`);
   const localBytes = await readOutputFile(filePath);
-  if (localBytes && computeSha256(localBytes) === sha256) {
+  if (localBytes && computeHash(localBytes) === sha256) {
     return 'unchanged';
   }
   const bytes = await fetchUrl({
     url,
     maxBytes: MAX_LEAFLET_BYTES,
     parseBody: body => {
-      if (body.length === 0 || computeSha256(body) !== sha256) {
+      if (body.length === 0 || computeHash(body) !== sha256) {
         throw new InputError(
           { filePath: url },
           `the response (${body.length} bytes) is not the leaflet whose sha256 the index gives for CIS ${cis}`,

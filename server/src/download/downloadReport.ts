@@ -15,7 +15,7 @@ export const createDownloadReport = (): DownloadReport => ({
   failures: [],
 });
 
-/** Adds a fault of `task` to `report` and returns undefined, so that the other files go on. */
+/** Adds an `InputError` of `task` to `report` and returns undefined, so other downloads continue. */
 export const recordFailure = async <Result>(
   report: DownloadReport,
   task: Promise<Result>,

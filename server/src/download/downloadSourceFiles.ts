@@ -2,7 +2,7 @@ import path from 'node:path';
 import { InputError } from '../import/InputError.ts';
 import { getManifestPath, readManifest } from '../import/sources/manifest.ts';
 import { MAX_SOURCE_FILE_BYTES } from '../import/sources/sourceText.ts';
-import { MAX_ROW_DROP_PERCENT } from '../publish/describeRowDrops.ts';
+import { isExcessiveRowDrop } from '../rowDrop.ts';
 import type { Fetcher } from './createFetcher.ts';
 import {
   createDownloadReport,
@@ -18,6 +18,10 @@ export type SourceFileOptions = {
   isRowDropAllowed?: boolean;
   onProgress: (message: string) => void;
 };
+
+// The Swedish locale writes dates as YYYY-MM-DD.
+const getDateInFrance = (): string =>
+  new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Paris' });
 
 /** A damaged local file counts as empty, so that any well-formed response replaces it. */
 const countLocalRows = (file: RemoteFile, bytes: Buffer): number => {
@@ -47,9 +51,8 @@ export const downloadSourceFiles = async (
       url: file.url,
       maxBytes: MAX_SOURCE_FILE_BYTES,
       parseBody: body => {
-        // A file that was cut between two rows is well formed, and only its length betrays it.
         const rowCount = file.countRows(body, file.url);
-        if (rowCount * 100 < localRowCount * (100 - MAX_ROW_DROP_PERCENT)) {
+        if (isExcessiveRowDrop(localRowCount, rowCount)) {
           throw new InputError(
             { filePath: file.url },
             `the response has ${rowCount} rows and ${file.relativePath} has ${localRowCount}; ` +
@@ -64,8 +67,12 @@ export const downloadSourceFiles = async (
     if (!isUnchanged) {
       await writeOutputFile(filePath, bytes);
     }
-    // The date follows the file, so that an interruption never makes old data look recent.
-    manifest[file.relativePath] = { updatedAt: file.updatedAt };
+    // Redating an unchanged file would make every phone download the catalog again each day.
+    const previousDate = isUnchanged ? manifest[file.relativePath]?.updatedAt : undefined;
+    manifest[file.relativePath] = {
+      updatedAt: file.updatedAt ?? previousDate ?? getDateInFrance(),
+    };
+    // The date is written after the file, so that an interruption never makes old data look recent.
     await writeOutputFile(
       getManifestPath(outputDirectory),
       `${JSON.stringify(manifest, null, 2)}\n`,

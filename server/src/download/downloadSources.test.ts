@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { copySampleSources, createTemporaryDirectory } from '../../test/sampleSources.ts';
 import { type Fault, startSourceServer } from '../../test/startSourceServer.ts';
 import type { SourceFormat } from '../import/sources/sourceFormats.ts';
@@ -120,6 +120,31 @@ describe('source files', () => {
     remote.editFile(fileName, text => text.slice(0, text.indexOf('90000030')));
     await download({ isRowDropAllowed: true });
     expect(readOutput(fileName)).toEqual(readRemote(fileName));
+  });
+
+  describe('the safety notices, which have no published date', () => {
+    const noticeFileName = 'bdpm/CIS_InfoImportantes.txt';
+
+    const downloadOn = (date: string, download: () => Promise<unknown>) => {
+      vi.setSystemTime(`${date}T12:00:00Z`);
+      onTestFinished(() => void vi.useRealTimers());
+      return download();
+    };
+
+    it('keep their date while they are unchanged', async () => {
+      const { download, readDate } = await setUpDownload();
+      await downloadOn('2026-11-02', download);
+      await downloadOn('2026-11-03', download);
+      expect(readDate(noticeFileName)).toBe('2026-11-02');
+    });
+
+    it('get the day of the download when they change', async () => {
+      const { download, remote, readDate } = await setUpDownload();
+      await downloadOn('2026-11-02', download);
+      remote.editFile(noticeFileName, text => text.replace('2019-04-18', '2019-04-19'));
+      await downloadOn('2026-11-03', download);
+      expect(readDate(noticeFileName)).toBe('2026-11-03');
+    });
   });
 
   it('replaces a damaged local file', async () => {

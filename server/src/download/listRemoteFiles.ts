@@ -17,16 +17,13 @@ const MAX_LISTING_BYTES = 8 * 1024 * 1024;
 export type RemoteFile = {
   relativePath: string;
   url: string;
-  updatedAt: string;
+  /** Absent for a file that the publisher generates on request. */
+  updatedAt?: string;
   /** Throws an `InputError` at `location` unless `bytes` is a well-formed file of this kind. */
   countRows: (bytes: Buffer, location: string) => number;
 };
 
 const dateSchema = z.iso.date();
-
-// The Swedish locale writes dates as YYYY-MM-DD.
-const getDateInFrance = (): string =>
-  new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Paris' });
 
 /** The files have no Last-Modified header: their dates are in the links of the download page. */
 export const listBdpmFiles = (fetchUrl: Fetcher, baseUrl: string): Promise<RemoteFile[]> => {
@@ -51,7 +48,7 @@ export const listBdpmFiles = (fetchUrl: Fetcher, baseUrl: string): Promise<Remot
       return {
         relativePath: file.relativePath,
         url: baseUrl + urlPath,
-        updatedAt: isGeneratedOnRequest ? getDateInFrance() : findUpdateDate(urlPath),
+        updatedAt: isGeneratedOnRequest ? undefined : findUpdateDate(urlPath),
         countRows: (bytes, location) => {
           const text = decodeSourceText(bytes, location, file.encoding);
           return [...splitBdpmRows(text, location, file.columnCount)].length;

@@ -6,7 +6,6 @@ import { LEAFLET_SECTION_KEYS } from '../../contract/leafletFormat.ts';
 import { createLeafletHtml, createSourceDirectory } from '../../test/createSourceDirectory.ts';
 import { startTestServer } from '../../test/startTestServer.ts';
 import { useTestDatabase } from '../../test/useTestDatabase.ts';
-import { importCatalog } from '../publish/importCatalog.ts';
 import { catalogMetaSchema, leafletSchema, problemSchema } from './apiSchemas.ts';
 
 const LEAFLET_PATH = '/leaflets/90000001';
@@ -16,7 +15,7 @@ const database = useTestDatabase();
 const publishCatalog = (leafletText?: string) => {
   const { sourceDirectory, writeLeaflet } = createSourceDirectory();
   writeLeaflet('90000001', createLeafletHtml(leafletText));
-  return importCatalog({ databaseUrl: database.databaseUrl, sourceDirectory });
+  return database.runImport({ sourceDirectory });
 };
 
 const serveCatalog = async () => {

@@ -90,16 +90,17 @@ export type SourceDataset<Item> = {
   skippedCounts: Record<string, number>;
 };
 
-/** An optional dataset is absent when the source does not publish it. */
 export type SourceRecords = {
   medications: SourceDataset<MedicationRecord>;
   presentations: SourceDataset<PresentationRecord>;
   composition: SourceDataset<CompositionRecord>;
   evaluations: SourceDataset<EvaluationRecord>;
-  generics?: SourceDataset<GenericRecord>;
-  prescriptionConditions?: SourceDataset<PrescriptionConditionRecord>;
-  shortages?: SourceDataset<ShortageRecord>;
-  safetyNotices?: SourceDataset<SafetyNoticeRecord>;
+  generics: SourceDataset<GenericRecord>;
+  prescriptionConditions: SourceDataset<PrescriptionConditionRecord>;
+  shortages: SourceDataset<ShortageRecord>;
+  safetyNotices: SourceDataset<SafetyNoticeRecord>;
+  /** Files that the reader has merged into the records above, for the report and the guards. */
+  lookups: Record<string, SourceDataset<unknown>>;
 };
 
 export type SourceDatasetId = keyof SourceRecords & DatasetId;

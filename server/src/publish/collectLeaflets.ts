@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { LeafletRow } from '../../contract/catalogRows.ts';
 import type { Session } from '../database/withSession.ts';
 import type { MedicationRecord } from '../import/sourceRecords.ts';
-import type { DatasetCounts } from './describeRowDrops.ts';
+import type { DatasetReport } from './findRegressions.ts';
 import { importLeaflets, type LeafletLink } from './importLeaflets.ts';
 import { relinkLeafletDocument } from './leafletDocuments.ts';
 
@@ -57,12 +57,12 @@ export const collectLeaflets = async (session: Session, options: LeafletOptions)
   const { links, report } = existsSync(leafletDirectory)
     ? await importLeaflets(session, leafletDirectory, options.medications, options.onProgress)
     : await retainPublishedLeaflets(session, options);
-  const counts: DatasetCounts = {
+  const dataset: DatasetReport = {
     id: 'leaflets',
     filePath: leafletDirectory,
     importedCount: links.length,
     skippedCounts: report?.skippedCounts ?? {},
     toleratedCount: Math.min(report?.rejections.length ?? 0, MAX_TOLERATED_REJECTIONS),
   };
-  return { links, rows: await selectLeafletRows(session, links), report, counts };
+  return { links, rows: await selectLeafletRows(session, links), report, dataset };
 };

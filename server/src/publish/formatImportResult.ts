@@ -1,5 +1,5 @@
-import type { DatasetCounts } from './describeRowDrops.ts';
 import type { CatalogDiff, Change } from './diffCatalogs.ts';
+import type { DatasetReport } from './findRegressions.ts';
 import type { ImportResult } from './importCatalog.ts';
 
 const MAX_RULE_MATCH_LINES = 3;
@@ -32,7 +32,7 @@ const formatRuleReports = ({ ruleReports }: ImportResult, maxLineCount: number) 
   ),
 ];
 
-const formatDatasetCounts = ({ id, importedCount, skippedCounts }: DatasetCounts) => {
+const formatDatasetCounts = ({ id, importedCount, skippedCounts }: DatasetReport) => {
   const skippedCount = Object.values(skippedCounts).reduce((sum, count) => sum + count, 0);
   return [
     `${id}: ${formatCount(importedCount + skippedCount)} read, ${formatCount(importedCount)} imported, ${formatCount(skippedCount)} skipped`,
@@ -66,15 +66,15 @@ const formatDiff = (diff: CatalogDiff, maxLineCount: number) =>
     'Removed alerts': diff.removedAlerts,
   }).flatMap(([heading, changes]) => formatList(heading, changes.map(formatChange), maxLineCount));
 
-const formatOutcome = ({ version, isChanged, diff, rowDrops }: ImportResult) => {
+const formatOutcome = ({ version, isChanged, diff, regressions }: ImportResult) => {
   if (!isChanged) {
     return [`The content is unchanged. Version ${version} stays published.`];
   }
   if (diff === undefined) {
     return [`Published version ${version}.`];
   }
-  return rowDrops.length > 0
-    ? ['Dry run: an import would stop.', ...rowDrops]
+  return regressions.length > 0
+    ? ['Dry run: an import would stop.', ...regressions]
     : [`Dry run: an import would publish version ${version}.`];
 };
 

@@ -1,4 +1,4 @@
-import { buildCatalogRows } from '../catalog/buildCatalogRows.ts';
+import { buildCatalogRows, buildDatasetRow } from '../catalog/buildCatalogRows.ts';
 import { dropUnlistedRecords } from '../catalog/dropUnlistedRecords.ts';
 import { listDatasets } from '../catalog/listDatasets.ts';
 import { CommandError } from '../CommandError.ts';
@@ -8,30 +8,27 @@ import type { Session } from '../database/withSession.ts';
 import { expandAvoidList } from '../import/content/expandAvoidList.ts';
 import { loadContent } from '../import/content/loadContent.ts';
 import { readSourceRecords } from '../import/sources/readSourceRecords.ts';
+import type { SourceOptions } from '../import/sources/sourceDirectory.ts';
 import { collectLeaflets } from './collectLeaflets.ts';
-import { type DatasetCounts, describeRowDrops } from './describeRowDrops.ts';
 import { type CatalogDiff, diffCatalogs } from './diffCatalogs.ts';
+import { type DatasetReport, findRegressions, type RegressionOptions } from './findRegressions.ts';
 import type { LeafletReport } from './importLeaflets.ts';
 import { publishSnapshot } from './publishSnapshot.ts';
 import { storeSnapshot } from './storeSnapshot.ts';
 import { type PublishOptions, withPublishLock } from './withPublishLock.ts';
 
-export type ImportOptions = PublishOptions & {
-  sourceDirectory: string;
-  sourceDate?: string;
-  isRowDropAllowed?: boolean;
-};
+export type ImportOptions = PublishOptions & SourceOptions & RegressionOptions;
 
 export type ImportResult = {
   /** The version that is served after the import, or that would be after a dry run. */
   version: number;
   isChanged: boolean;
-  datasets: DatasetCounts[];
+  datasets: DatasetReport[];
   /** Absent when the source directory has no `leaflets/`. */
   leafletReport?: LeafletReport;
   ruleReports: { label: string; medicationNames: string[] }[];
-  /** One message for each dataset that lost too many rows. Only a dry run returns any. */
-  rowDrops: string[];
+  /** The reasons to stop the import. Only a dry run returns any. */
+  regressions: string[];
   /** Computed in a dry run only. */
   diff?: CatalogDiff;
 };
@@ -49,11 +46,11 @@ const buildContent = async (
   { sourceDirectory, sourceDate, onProgress }: ImportOptions,
   publishedSnapshotId: number | undefined,
 ) => {
-  const content = await loadContent({ sourceDirectory });
+  const { glossaryRows, avoidList: avoidRules } = await loadContent({ sourceDirectory });
   const sources = dropUnlistedRecords(
     await readSourceRecords({ sourceDirectory, sourceDate, onProgress }),
   );
-  const avoidList = expandAvoidList(content.avoidList, sources);
+  const avoidList = expandAvoidList(avoidRules, sources);
   const leaflets = await collectLeaflets(session, {
     sourceDirectory,
     medications: sources.medications.records,
@@ -62,18 +59,21 @@ const buildContent = async (
   });
 
   onProgress?.('Building the catalog');
-  const { glossaryRows } = content;
-  const sourceCounts = listDatasets(sources).map(({ id, filePath, records, skippedCounts }) => ({
+  const lookupDatasets = Object.entries(sources.lookups).map(([id, dataset]) => ({
     id,
-    filePath,
-    importedCount: records.length,
-    skippedCounts,
+    ...dataset,
   }));
+  const sourceReports = [...listDatasets(sources), ...lookupDatasets].map(
+    ({ records, ...dataset }): DatasetReport => ({ ...dataset, importedCount: records.length }),
+  );
   return {
-    rows: buildCatalogRows({ sources, avoidList, glossaryRows, leafletRows: leaflets.rows }),
-    leafletLinks: leaflets.links,
+    content: {
+      rows: buildCatalogRows({ sources, avoidList, glossaryRows, leafletRows: leaflets.rows }),
+      lookupDatasetRows: lookupDatasets.map(buildDatasetRow),
+      leafletLinks: leaflets.links,
+    },
     report: {
-      datasets: [...sourceCounts, leaflets.counts],
+      datasets: [...sourceReports, leaflets.dataset],
       leafletReport: leaflets.report,
       ruleReports: avoidList.ruleReports,
     },
@@ -83,28 +83,24 @@ const buildContent = async (
 /** Reads a source directory and publishes it as a new version, unless its content is unchanged. */
 export const importCatalog = (options: ImportOptions): Promise<ImportResult> =>
   withPublishLock(options, async session => {
-    const { sourceDirectory, isDryRun, isRowDropAllowed, onProgress } = options;
+    const { isDryRun, onProgress } = options;
     const latest = await selectVersions(session.database).limit(1).executeTakeFirst();
-    const { rows, leafletLinks, report } = await buildContent(
-      session,
-      options,
-      latest?.snapshot_id,
-    );
+    const { content, report } = await buildContent(session, options, latest?.snapshot_id);
 
-    const publishedDatasets = await selectSnapshotRows(session, 'dataset', latest?.snapshot_id);
-    const rowDrops = isRowDropAllowed
-      ? []
-      : describeRowDrops(publishedDatasets, report.datasets, sourceDirectory);
-    if (rowDrops.length > 0 && !isDryRun) {
-      throw new CommandError(rowDrops.join('\n'));
+    const imported = { ...report, cisCodes: content.rows.medication.map(({ cis }) => cis) };
+    const regressions = latest
+      ? await findRegressions(session, latest.snapshot_id, imported, options)
+      : [];
+    if (regressions.length > 0 && !isDryRun) {
+      throw new CommandError(regressions.join('\n'));
     }
     const diff = isDryRun
-      ? diffCatalogs(await selectComparedRows(session, latest?.snapshot_id), rows)
+      ? diffCatalogs(await selectComparedRows(session, latest?.snapshot_id), content.rows)
       : undefined;
 
     onProgress?.('Storing the catalog');
-    const snapshotId = await storeSnapshot(session, rows, leafletLinks);
+    const snapshotId = await storeSnapshot(session, content);
     const isChanged = snapshotId !== latest?.snapshot_id;
     const version = isChanged ? await publishSnapshot(session, snapshotId, latest) : latest.version;
-    return { ...report, version, isChanged, rowDrops, diff };
+    return { ...report, version, isChanged, regressions, diff };
   });

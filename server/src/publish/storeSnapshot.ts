@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import type { CatalogRows } from '../../contract/catalogRows.ts';
+import type { CatalogRows, DatasetRow } from '../../contract/catalogRows.ts';
 import { CATALOG_FORMAT_VERSION } from '../../contract/catalogSchema.ts';
 import { createCatalogFile } from '../catalog/createCatalogFile.ts';
 import { computeHash } from '../computeHash.ts';
@@ -10,14 +10,20 @@ import { ENTITY_TABLE_NAMES } from '../database/tables.ts';
 import type { Session } from '../database/withSession.ts';
 import type { LeafletLink } from './importLeaflets.ts';
 
+type SnapshotContent = {
+  rows: CatalogRows;
+  /** Not in the catalog file. The next import compares its row counts and dates with them. */
+  lookupDatasetRows: DatasetRow<string>[];
+  leafletLinks: LeafletLink[];
+};
+
 /** An output buffer that holds the whole result, so that zlib never waits for the busy main thread. */
 const compressFile = (file: Uint8Array) => promisify(gzip)(file, { chunkSize: file.length });
 
 /** Stores the content, unless a retained snapshot already holds it, and returns the snapshot's id. */
 export const storeSnapshot = async (
   { database, client }: Session,
-  rows: CatalogRows,
-  leafletLinks: LeafletLink[],
+  { rows, lookupDatasetRows, leafletLinks }: SnapshotContent,
 ): Promise<number> => {
   const file = await createCatalogFile(rows);
   const checksum = computeHash(file);
@@ -46,6 +52,7 @@ export const storeSnapshot = async (
     for (const tableName of ENTITY_TABLE_NAMES) {
       await copyRows(client, tableName, id, rows[tableName]);
     }
+    await copyRows(client, 'dataset', id, lookupDatasetRows);
     await copyRows(client, 'leaflet', id, leafletLinks);
   };
   const [gzippedBytes] = await Promise.all([compressFile(file), copyEntities()]);

@@ -11,7 +11,7 @@ export type RowParser<Row, Item> = {
   getKey?: (record: Item) => string;
 };
 
-export type CollectedRecords<Item> = { records: Item[]; skippedCounts: Record<string, number> };
+type CollectedRecords<Item> = { records: Item[]; skippedCounts: Record<string, number> };
 
 export const collectRecords = <Row, Item extends object>(
   filePath: string,

@@ -56,10 +56,11 @@ export const parseEnum = <Value>(
   return valueSet[value] as Value;
 };
 
+// PostgreSQL has no year 0000.
 const DATE_PATTERNS = {
-  YYYYMMDD: /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)$/,
-  'DD/MM/YYYY': /^(?<day>\d\d)\/(?<month>\d\d)\/(?<year>\d{4})$/,
-  'YYYY-MM-DD': /^(?<year>\d{4})-(?<month>\d\d)-(?<day>\d\d)(?:[T ][\d:.+Z-]+)?$/,
+  YYYYMMDD: /^(?<year>[12]\d{3})(?<month>\d\d)(?<day>\d\d)$/,
+  'DD/MM/YYYY': /^(?<day>\d\d)\/(?<month>\d\d)\/(?<year>[12]\d{3})$/,
+  'YYYY-MM-DD': /^(?<year>[12]\d{3})-(?<month>\d\d)-(?<day>\d\d)(?:[T ][\d:.+Z-]+)?$/,
 };
 type DateFormat = keyof typeof DATE_PATTERNS;
 

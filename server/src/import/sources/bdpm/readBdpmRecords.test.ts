@@ -135,14 +135,14 @@ describe('alerts', () => {
     "links %s to the medication's page when their URL is not HTTP(S)",
     async dataset => {
       const records = await readEditedSample(dataset, 'https:', 'tel:');
-      expect(records[dataset]?.records[0].sourceUrl).toMatch(/\/medicament\/\d{8}\/extrait$/);
+      expect(records[dataset].records[0].sourceUrl).toMatch(/\/medicament\/\d{8}\/extrait$/);
     },
   );
 
   it('dates a timestamped safety notice file by its name', async () => {
     const sample = copySampleSources('bdpm');
     renameSync(sample.resolvePath(plainName), sample.resolvePath(timestampedName));
-    expect((await readSourceRecords(sample)).safetyNotices?.updatedAt).toBe('2026-05-09');
+    expect((await readSourceRecords(sample)).safetyNotices.updatedAt).toBe('2026-05-09');
   });
 
   it('refuses to choose between two safety notice files', async () => {
@@ -171,6 +171,7 @@ describe('faults', () => {
     ['presentations', '3400990000016', '3,40099E+12', ':1: invalid CIP13 "3,40099E+12"'],
     ['presentations', '1,16', '1,160', ':1: invalid price "1,160"'],
     ['evaluations', '20210616', '20210231', ':1: invalid evaluation date "20210231"'],
+    ['evaluations', '20210616', '00000616', ':1: invalid evaluation date "00000616"'],
     ['hasLinks', /^(\S+)\t(\S+)/, '$2\t$1', ':1: invalid link "CT-90001"'],
     ['shortages', '\t2\t', '\t5\t', ':1: invalid status code "5"'],
   ] as const)('refuses %s where %s is %j', async (file, search, replacement, message) => {

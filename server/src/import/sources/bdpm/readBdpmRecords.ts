@@ -94,5 +94,6 @@ export const readBdpmRecords = async (directory: SourceDirectory): Promise<Sourc
     safetyNotices: await readDataset(await findSafetyNoticeFile(directory.directoryPath), 'ansm', {
       parseRow: parseSafetyNoticeRow,
     }),
+    lookups: { hasLinks },
   };
 };

@@ -100,12 +100,12 @@ describe('evaluations and alerts', () => {
 
   it('dates a shortage by its start when it was never updated', async () => {
     const { shortages } = await readSample(['shortages', '2026-09-21', '']);
-    expect(shortages?.records[0].updatedAt).toBe('2026-08-10');
+    expect(shortages.records[0].updatedAt).toBe('2026-08-10');
   });
 
   it("links a safety notice without a link to the medication's page", async () => {
     const { safetyNotices } = await readSample(['safetyNotices', /"<a .*<\/a>"/, '<p>Rappel</p>']);
-    expect(safetyNotices?.records[0]).toMatchObject({
+    expect(safetyNotices.records[0]).toMatchObject({
       title: 'Rappel',
       sourceUrl: 'https://infomedicament.beta.gouv.fr/medicaments/90000032',
     });

@@ -42,11 +42,7 @@ const readDataset = async <Column extends string, Item extends object>(
   };
 };
 
-const readHoldersByCis = async (directory: SourceDirectory): Promise<Map<string, Set<string>>> => {
-  const { records } = await readDataset(directory, OPEN_DATA_FILES.holders, row => ({
-    cis: parseCis(row.cis),
-    holder: convertToSingleLine(row.raison_sociale_longue || row.raison_sociale),
-  }));
+const indexHolders = (records: { cis: string; holder: string }[]): Map<string, Set<string>> => {
   const holdersByCis = new Map<string, Set<string>>();
   for (const { cis, holder } of records.filter(record => record.holder !== '')) {
     holdersByCis.set(cis, (holdersByCis.get(cis) ?? new Set<string>()).add(holder));
@@ -67,20 +63,6 @@ const readComposition = async (directory: SourceDirectory) => {
   );
 };
 
-const readEvaluations = async (directory: SourceDirectory) => {
-  const links = await readDataset(directory, OPEN_DATA_FILES.hasLinks, ({ code, url }) =>
-    parseHasLinkRow([code, url]),
-  );
-  const urlsByHasCode = indexHasLinks(links.records);
-  // HAS repeats an evaluation for each presentation of the medication.
-  return readDataset(
-    directory,
-    OPEN_DATA_FILES.evaluations,
-    row => parseEvaluationRow(row, urlsByHasCode),
-    evaluation => JSON.stringify(evaluation),
-  );
-};
-
 const readPrescriptionConditions = async (directory: SourceDirectory) => {
   const labels = await readDataset(
     directory,
@@ -97,7 +79,15 @@ const readPrescriptionConditions = async (directory: SourceDirectory) => {
 };
 
 export const readOpenDataRecords = async (directory: SourceDirectory): Promise<SourceRecords> => {
-  const holdersByCis = await readHoldersByCis(directory);
+  const holders = await readDataset(directory, OPEN_DATA_FILES.holders, row => ({
+    cis: parseCis(row.cis),
+    holder: convertToSingleLine(row.raison_sociale_longue || row.raison_sociale),
+  }));
+  const holdersByCis = indexHolders(holders.records);
+  const hasLinks = await readDataset(directory, OPEN_DATA_FILES.hasLinks, ({ code, url }) =>
+    parseHasLinkRow([code, url]),
+  );
+  const urlsByHasCode = indexHasLinks(hasLinks.records);
   const presentations = await readDataset(
     directory,
     OPEN_DATA_FILES.presentations,
@@ -116,7 +106,13 @@ export const readOpenDataRecords = async (directory: SourceDirectory): Promise<S
     ),
     presentations,
     composition: await readComposition(directory),
-    evaluations: await readEvaluations(directory),
+    // HAS repeats an evaluation for each presentation of the medication.
+    evaluations: await readDataset(
+      directory,
+      OPEN_DATA_FILES.evaluations,
+      row => parseEvaluationRow(row, urlsByHasCode),
+      evaluation => JSON.stringify(evaluation),
+    ),
     generics: await readDataset(directory, OPEN_DATA_FILES.generics, parseGenericRow),
     prescriptionConditions: await readPrescriptionConditions(directory),
     shortages: await readDataset(directory, OPEN_DATA_FILES.shortages, parseShortageRow, shortage =>
@@ -127,5 +123,6 @@ export const readOpenDataRecords = async (directory: SourceDirectory): Promise<S
       OPEN_DATA_FILES.safetyNotices,
       parseSafetyNoticeRow,
     ),
+    lookups: { holders, hasLinks },
   };
 };

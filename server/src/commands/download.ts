@@ -1,14 +1,16 @@
-import { InvalidArgumentError, Option, program } from 'commander';
+import { Option, program } from 'commander';
 import { z } from 'zod';
-import { resolveCallerPath } from '../commands/resolveCallerPath.ts';
-import { runCommand } from '../commands/runCommand.ts';
+
+import { formatDownloadReport } from '../download/downloadReport.ts';
+import { downloadSources } from '../download/downloadSources.ts';
 import { BDPM_BASE_URL } from '../import/sources/bdpm/bdpmFiles.ts';
 import { DATA_GOUV_BASE_URL } from '../import/sources/openData/openDataFiles.ts';
 import { SOURCE_FORMATS, type SourceFormat } from '../import/sources/sourceFormats.ts';
-import { MAX_ROW_DROP_PERCENT } from '../publish/describeRowDrops.ts';
+import { MAX_ROW_DROP_PERCENT } from '../rowDrop.ts';
 import { parseSettings } from '../settings.ts';
-import { formatDownloadReport } from './downloadReport.ts';
-import { downloadSources } from './downloadSources.ts';
+import { createIntegerParser } from './createIntegerParser.ts';
+import { resolveCallerPath } from './resolveCallerPath.ts';
+import { runCommand } from './runCommand.ts';
 
 const RETRY_DELAY_MS = 1000;
 
@@ -20,13 +22,6 @@ const settingsSchema = z.object({
   BDPM_BASE_URL: baseUrlSchema.default(BDPM_BASE_URL),
   DATA_GOUV_BASE_URL: baseUrlSchema.default(DATA_GOUV_BASE_URL),
 });
-
-const createIntegerParser = (minimum: number, maximum: number) => (text: string) => {
-  if (!/^\d+$/.test(text) || Number(text) < minimum || Number(text) > maximum) {
-    throw new InvalidArgumentError(`Expected an integer from ${minimum} to ${maximum}.`);
-  }
-  return Number(text);
-};
 
 const options = program
   .name('npm run download --')
