@@ -6,8 +6,18 @@ import { databaseUrl, DEFAULT_DATABASE_URL } from './databaseUrl';
 
 const UNKNOWN_DATABASE_CODE = '3D000';
 
+// The message omits the value, which can hold a password.
+const parseDatabaseUrl = (): URL => {
+  if (!URL.canParse(databaseUrl)) {
+    throw new Error(
+      'DATABASE_URL must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE, with reserved characters percent-encoded.',
+    );
+  }
+  return new URL(databaseUrl);
+};
+
 const replaceDatabaseName = (databaseName: string): string => {
-  const url = new URL(databaseUrl);
+  const url = parseDatabaseUrl();
   url.pathname = `/${databaseName}`;
   return url.href;
 };
@@ -15,7 +25,7 @@ const replaceDatabaseName = (databaseName: string): string => {
 const describeConnectionFailure = (error: Error & { code?: string }): string => {
   const { username, password } = new URL(DEFAULT_DATABASE_URL);
   return [
-    `Cannot use PostgreSQL at ${new URL(databaseUrl).host}: ${error.message || error.code}`,
+    `Cannot use PostgreSQL at ${parseDatabaseUrl().host}: ${error.message || error.code}`,
     'Start PostgreSQL, then either set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE',
     '(USER must be allowed to create databases), or create the development login as a superuser:',
     `  psql postgres -c "CREATE ROLE ${username} LOGIN CREATEDB PASSWORD '${password}'"`,
@@ -38,13 +48,13 @@ const runMaintenanceStatement = (sql: string) => runStatement(replaceDatabaseNam
 
 /** Creates the database that `databaseUrl` names, unless it exists. */
 export const ensureDatabase = async (): Promise<void> => {
+  const databaseName = decodeURIComponent(parseDatabaseUrl().pathname.slice(1));
   try {
     await runStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if ((error as { cause?: { code?: string } }).cause?.code !== UNKNOWN_DATABASE_CODE) {
       throw error;
     }
-    const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
     await runMaintenanceStatement(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
   }
 };

@@ -1,8 +1,10 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { databaseUrl } from './databaseUrl';
+import { readFreePort } from './ports';
 import { ensureDatabase } from './postgres';
 import { runScript } from './runScript';
 import {
@@ -14,7 +16,7 @@ import {
   stopProcess,
 } from './serverCommands';
 
-const { PORT = '3000', METRO_PORT = '8081', PREVIEW_PORT = '5173' } = process.env;
+const POLL_INTERVAL_MS = 200;
 
 const startTool = (scriptPath: string, toolArguments: string[], apiBaseUrl: string) =>
   spawn(process.execPath, [path.join('node_modules', scriptPath), ...toolArguments], {
@@ -31,46 +33,67 @@ const importSampleIfEmpty = async (apiUrl: string) => {
   }
 };
 
+const waitUntilListening = async (url: string, signal: AbortSignal) => {
+  while (!signal.aborted && !(await fetch(url, { method: 'HEAD', signal }).catch(() => null))) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+};
+
 runScript(async () => {
   assertServerInstalled();
+  const apiPort = await readFreePort('PORT', 3000);
+  const metroPort = await readFreePort('METRO_PORT', 8081);
+  const previewPort = await readFreePort('PREVIEW_PORT', 5173);
   await ensureDatabase();
   await runServerScript(['migrate'], { databaseUrl });
 
-  const api = await startApiServer({ databaseUrl, port: Number(PORT) });
-  const processes: ChildProcess[] = [api.process];
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
+  const requestStop = () => stopController.abort();
+  // The listeners stay, because a terminal and npm may both deliver the same signal.
+  process.on('SIGINT', requestStop).on('SIGTERM', requestStop);
+
+  const processes: ChildProcess[] = [];
+  const superviseProcess = (name: string, child: ChildProcess) => {
+    processes.push(child);
+    child.once('exit', exitCode => {
+      if (exitCode && !stopController.signal.aborted) {
+        console.error(`${name} exited with code ${exitCode}.`);
+        process.exitCode = 1;
+      }
+      requestStop();
+    });
+  };
+
   try {
+    const api = await startApiServer({ databaseUrl, port: apiPort });
+    superviseProcess('The API server', api.process);
     await importSampleIfEmpty(api.url);
     api.logLines.on('line', line => console.log(line));
-    processes.push(
-      startTool(
-        'react-native/cli.js',
-        ['start', '--host', '127.0.0.1', '--port', METRO_PORT, '--no-interactive'],
-        `http://localhost:${PORT}`,
-      ),
-      startTool(
-        'vite/bin/vite.js',
-        ['dev/preview', '--port', PREVIEW_PORT, '--strictPort'],
-        api.url,
-      ),
+
+    const metroUrl = `http://127.0.0.1:${metroPort}`;
+    const previewUrl = `http://127.0.0.1:${previewPort}`;
+    const metroArguments = ['start', '--host=127.0.0.1', `--port=${metroPort}`, '--no-interactive'];
+    const viteArguments = ['dev/preview', `--port=${previewPort}`, '--strictPort'];
+    superviseProcess(
+      'Metro',
+      startTool('react-native/cli.js', metroArguments, `http://localhost:${apiPort}`),
     );
-    console.log(`
-  Preview  http://127.0.0.1:${PREVIEW_PORT}
+    superviseProcess('Vite', startTool('vite/bin/vite.js', viteArguments, api.url));
+    await waitUntilListening(`${metroUrl}/status`, stopController.signal);
+    await waitUntilListening(previewUrl, stopController.signal);
+
+    if (!stopController.signal.aborted) {
+      console.log(`
+  Preview  ${previewUrl}
   API      ${api.url}
-  Metro    http://127.0.0.1:${METRO_PORT}  (npm run android, npm run ios)
+  Metro    ${metroUrl}  (npm run android, npm run ios)
 
 Press Ctrl+C to stop.`);
-
-    const [exitCode] = await Promise.race([
-      once(process, 'SIGINT'),
-      once(process, 'SIGTERM'),
-      ...processes.map(child => once(child, 'exit')),
-    ]);
-    if (typeof exitCode === 'number' && exitCode !== 0) {
-      throw new Error(
-        `A development process exited with code ${exitCode}. If its port is in use, set PORT, METRO_PORT or PREVIEW_PORT.`,
-      );
     }
+    await stopRequest;
   } finally {
+    requestStop();
     await Promise.all(processes.map(stopProcess));
   }
 });
