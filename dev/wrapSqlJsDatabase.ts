@@ -4,6 +4,8 @@ import type { Database, SqlParameter } from '../src/shared/services/AppServices'
 
 /** Adapts a sql.js database to the app's `Database`, for the preview, tests and benchmarks. */
 export const wrapSqlJsDatabase = (database: SqlJsDatabase): Database => {
+  // As on the phone, in src/native/openDatabase.ts.
+  database.run('PRAGMA locking_mode = EXCLUSIVE');
   const statements = new Map<string, Statement>();
   return {
     selectRows<Row>(sql: string, parameters: readonly SqlParameter[] = []) {

@@ -58,6 +58,8 @@ it('keeps the key-value store in the directory that backups exclude', () => {
 
 describe('openDatabase', () => {
   it('opens a file of the file store read-only', async () => {
+    open.mockReturnValue({ executeSync: jest.fn() });
+
     await createServices().openDatabase('catalog-3.sqlite');
 
     expect(open).toHaveBeenCalledWith({
@@ -76,7 +78,7 @@ describe('openDatabase', () => {
   });
 
   it('returns the rows of a query with bound parameters', async () => {
-    open.mockReturnValue({ executeSync: (_sql, [cis]) => ({ rows: [{ cis }] }) });
+    open.mockReturnValue({ executeSync: (_sql, [cis] = []) => ({ rows: [{ cis }] }) });
 
     const database = await createServices().openDatabase('catalog-3.sqlite');
 
