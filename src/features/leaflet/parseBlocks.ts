@@ -1,9 +1,9 @@
 import { isTag, isText, type ChildNode, type Element } from 'domhandler';
 import { parseDocument } from 'htmlparser2';
 
+import { formatScript, type ScriptTag } from '../../../server/contract/formatScript';
 import { createTableGrid, type SourceCell } from './createTableGrid';
 import { createTextBlock, type TextFragment } from './createTextBlock';
-import { formatScript, type ScriptTag } from './formatScript';
 import type { LeafletBlock, ListBlock, TableBlock, TextBlock, TextFormat } from './leafletDocument';
 
 /** What a node inherits from its ancestors. */
@@ -43,6 +43,10 @@ const getInlineContext = ({ name, attribs }: Element, context: Context): Context
       return context;
   }
 };
+
+/** Nested `Text` has no vertical alignment on a phone: a smaller font would display 10⁶ as 106. */
+const formatScriptText = (text: string, tag: ScriptTag) =>
+  formatScript(text, tag) ?? text.replace(/\S(.*\S)?/, tag === 'sup' ? '^($&)' : '_($&)');
 
 const getChildElements = (element: Element) => element.children.filter(isTag);
 
@@ -119,7 +123,7 @@ const parseNodes = (nodes: ChildNode[], blockContext: Context): LeafletBlock[] =
     for (const node of childNodes) {
       if (isText(node)) {
         const text = node.data.replace(/[ \t\r\n]+/g, ' ');
-        fragments.push({ text: script ? formatScript(text, script) : text, format, url });
+        fragments.push({ text: script ? formatScriptText(text, script) : text, format, url });
       } else if (isTag(node)) {
         visitElement(node, context);
       }

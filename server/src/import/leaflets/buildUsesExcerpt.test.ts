@@ -38,6 +38,15 @@ it('starts at the purpose when the opening is long', () => {
   expect(buildExcerpt(LONG_PARAGRAPH, PURPOSE)).toBe(PURPOSE);
 });
 
+it('reads what the medicine acts against as its purpose', () => {
+  const purpose = 'FICTIVOL agit contre le virus de la grippe.';
+  expect(buildExcerpt(purpose, LONG_PARAGRAPH, `${LONG_PARAGRAPH} ${PURPOSE}`)).toBe(purpose);
+});
+
+it('keeps an ordinal suffix on the baseline', () => {
+  expect(buildExcerpt('Brûlures du 2<sup>nd</sup> degré.')).toBe('Brûlures du 2nd degré.');
+});
+
 it('stops before a paragraph that does not fit', () => {
   expect(buildExcerpt(PURPOSE, LONG_PARAGRAPH)).toBe(PURPOSE);
 });
@@ -60,6 +69,6 @@ it('writes scripts as Unicode', () => {
   expect(buildExcerpt('10<sup>6</sup> UI de B<sub>12</sub>')).toBe('10⁶ UI de B₁₂');
 });
 
-it.each(['10<sup>x</sup>', '<s>4</s>'])('is empty when plain text would change %s', dose => {
+it.each(['10<sup>N</sup>', '<s>4</s>'])('is empty when plain text would change %s', dose => {
   expect(buildExcerpt(`Il est indiqué à ${dose} UI.`)).toBe('');
 });

@@ -1,5 +1,6 @@
+import { formatScript } from '../../../contract/formatScript.ts';
 import type { OutlineNode } from './buildOutline.ts';
-import { formatPlainText } from './plainText.ts';
+import { ILLUSTRATION_CHARACTER, type TextRun } from './sourceBlocks.ts';
 import { foldText, joinRuns } from './textRuns.ts';
 
 type Line = {
@@ -32,7 +33,7 @@ const PURPOSE_PATTERN = new RegExp(
     String.raw`\b(utilise|destine|administre)e?s? (\w+ ){0,14}?(pour|dans|en|chez|comme|afin|lors|contre|a|au)\b`,
     String.raw`\b(traiter|traite|soulager|soulage|prevenir|previent|prevention|combattre|lutter)\b`,
     String.raw`\btraitement (\w+ )?(de|du|des|d|a|pour)\b`,
-    String.raw`\b(contraceptif|contraceptive|contraception|medicament contre)\b`,
+    String.raw`\b(contraceptif|contraceptive|contraception|(medicament|agit|actif) contre)\b`,
   ].join('|'),
 );
 
@@ -45,6 +46,17 @@ const isClassLine = (text: string): boolean => {
     CLASS_LABEL_PATTERN.test(foldedText) ||
     (ATC_CODE_PATTERN.test(foldedText) && !PURPOSE_PATTERN.test(foldedText))
   );
+};
+
+/** Returns `runs` as plain text, or undefined if that would change their meaning. */
+const formatPlainText = (runs: TextRun[]): string | undefined => {
+  const texts = runs.map(({ text, style }) => {
+    if (style.isStruck || text.includes(ILLUSTRATION_CHARACTER)) {
+      return undefined;
+    }
+    return style.script ? formatScript(text, style.script) : text;
+  });
+  return texts.includes(undefined) ? undefined : texts.join('');
 };
 
 const readLines = (nodes: OutlineNode[], kind?: 'item'): Line[] =>

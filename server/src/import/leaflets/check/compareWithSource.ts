@@ -12,7 +12,7 @@ const tokenize = (lines: string[]): string[] =>
         .normalize('NFC')
         .replace(/[\u00AD\u200B]/g, '')
         .replace(BULLETS_PATTERN, '')
-        .replace(/^(\d+) ?[.)-] /, '$1. ')
+        .replace(/^(\d+) ?[.)] /, '$1. ')
         .replace(/[.…]{5,}(?: [.…]{2,})*/g, '…')
         .match(/[\p{L}\p{N}]+|\S/gu) ?? [],
   );
