@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, ScrollView, View } from 'react-native';
 
 import { createMedicationRow, TEST_CIS } from '../../../test/createTestCatalog';
@@ -203,7 +203,7 @@ describe('scrolling', () => {
 
   it('scrolls to the line of the hit in a paragraph taller than the viewport', async () => {
     await revealHit();
-    expect(getVisibleHitOffset()).toBe(180);
+    await waitFor(() => expect(getVisibleHitOffset()).toBe(180));
   });
 
   it('keeps the passage on screen when the text size changes', async () => {
@@ -215,14 +215,24 @@ describe('scrolling', () => {
     await user.press(screen.getByRole('button', { name: 'Text size' }));
     await user.press(screen.getByRole('button', { name: 'Larger text' }));
     fireEvent(scrollView, 'contentSizeChange', 300, 5000);
-    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1250, animated: false });
+    await waitFor(() =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1250, animated: false }),
+    );
+  });
+
+  it('does not scroll before the frame that mounts the opened section', async () => {
+    ScrollView.prototype.scrollTo.mockClear();
+    const frameSpy = jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
+    await revealHit();
+    frameSpy.mockRestore();
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
 
   it('keeps the hit above a keyboard that opens', async () => {
     await revealHit();
     await fireLayout('leaflet-scroll-view', 150);
     await fireLayout('search-hit-locator', 900);
-    expect(getVisibleHitOffset()).toBe(90);
+    await waitFor(() => expect(getVisibleHitOffset()).toBe(90));
   });
 });
 

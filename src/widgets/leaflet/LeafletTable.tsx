@@ -25,6 +25,7 @@ import { useTheme } from '../../shared/theme/ThemeContext';
 import { Chip } from '../../shared/ui/Chip';
 import { measureView } from './measureView';
 import { ReaderContext, useReaderContext, type ReaderContextValue } from './ReaderContext';
+import { scrollOnNextFrame } from './scrollOnNextFrame';
 
 const BORDER_WIDTH = 1;
 /** How far the table extends into the padding on each side. */
@@ -75,7 +76,7 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
             0,
             frame.x + frame.width + CELL_PADDING + BORDER_WIDTH - viewportWidth,
           );
-          scrollViewRef.current?.scrollTo({ x, animated: false });
+          scrollOnNextFrame(scrollViewRef, { x, animated: false });
         }
         await readerContext.revealHit(locator);
       },

@@ -3,6 +3,7 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { measureView } from './measureView';
+import { scrollOnNextFrame } from './scrollOnNextFrame';
 
 // Enough to show the lines that lead to the hit.
 const MAXIMUM_HIT_OFFSET = 180;
@@ -22,7 +23,7 @@ export const useReaderScroll = ({ textScale, onViewportShrink }: Options) => {
 
   const actions = useMemo(() => {
     const scrollToOffset = (y: number, animated = false) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated });
+      scrollOnNextFrame(scrollViewRef, { y: Math.max(0, y), animated });
 
     return {
       scrollToOffset,
