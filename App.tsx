@@ -8,7 +8,6 @@ import { PreferencesProvider } from './src/app/PreferencesProvider';
 import { StoreProvider } from './src/features/store/StoreProvider';
 import { RecoveryScreen } from './src/screens/start/RecoveryScreen';
 import type { AppServices } from './src/shared/services/AppServices';
-import { ToastProvider } from './src/shared/ui/ToastProvider';
 
 type Props = { services: AppServices };
 
@@ -18,9 +17,7 @@ export const App = ({ services }: Props) => (
       <StoreProvider services={services}>
         <PreferencesProvider>
           <ErrorBoundary FallbackComponent={RecoveryScreen}>
-            <ToastProvider>
-              <AppContent />
-            </ToastProvider>
+            <AppContent />
           </ErrorBoundary>
         </PreferencesProvider>
       </StoreProvider>

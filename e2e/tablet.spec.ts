@@ -42,6 +42,28 @@ test('shows a History entry beside the list', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
 });
 
+test('returns to Home when its tab is pressed again', async ({ app }) => {
+  await app.openMedication('ALLERZINE');
+  await app.openTab('HomeTab');
+
+  await expect(app.getButton('Scan')).toBeVisible();
+});
+
+test('keeps a toast clear of the leaflet button in portrait', async ({ app, page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await app.openMedication('ALLERZINE');
+  await app.pressButton('Add to favourites');
+  await app.pressButton('Remove from favourites');
+  const buttonBox = await app.getButton('Read leaflet').boundingBox();
+
+  await expect
+    .poll(async () => {
+      const { y, height } = await app.getButton('Undo').boundingBox();
+      return y + height;
+    })
+    .toBeLessThan(buttonBox.y);
+});
+
 for (const [layoutName, viewport] of [
   ['rotation', { width: 820, height: 1180 }],
   ['split screen', { width: 500, height: 820 }],

@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StackActions } from '@react-navigation/native';
 
 import type { TabName, TabParamList } from '../../features/navigation/routes';
 import { useSplitLayout } from '../../features/navigation/useSplitLayout';
@@ -11,12 +12,18 @@ const HomeStack = () => <TabStack tabName="HomeTab" />;
 const HistoryStack = () => <TabStack tabName="HistoryTab" />;
 const FavouritesStack = () => <TabStack tabName="FavouritesTab" />;
 
-const renderTabBar = ({ state, navigation }: BottomTabBarProps) => (
-  <TabBar
-    activeTabName={state.routeNames[state.index] as TabName}
-    onSelect={tabName => navigation.navigate(tabName)}
-  />
-);
+const renderTabBar = ({ state, navigation }: BottomTabBarProps) => {
+  const activeTabName = state.routeNames[state.index] as TabName;
+  const activeStackKey = state.routes[state.index]?.state?.key;
+
+  // A press on the active tab returns to its first screen.
+  const selectTab = (tabName: TabName) =>
+    tabName === activeTabName && activeStackKey !== undefined
+      ? navigation.dispatch({ ...StackActions.popToTop(), target: activeStackKey })
+      : navigation.navigate(tabName);
+
+  return <TabBar activeTabName={activeTabName} onSelect={selectTab} />;
+};
 
 // On a phone, each tab's first screen draws the bar, so that the bar slides away with that screen.
 const renderNoTabBar = () => null;

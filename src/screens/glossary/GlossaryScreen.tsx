@@ -12,6 +12,7 @@ import { useLanguage } from '../../features/settings/useLanguage';
 import { pageColumn } from '../../shared/theme/metrics';
 import { AppText } from '../../shared/ui/AppText';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import { GroupHeading } from '../../shared/ui/GroupHeading';
 import { KeyboardAvoidingArea } from '../../shared/ui/KeyboardAvoidingArea';
 import { ListCell } from '../../shared/ui/ListCell';
 import { Screen } from '../../shared/ui/Screen';
@@ -64,11 +65,7 @@ export const GlossaryScreen = () => {
           initialNumToRender={16}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={pageContentStyle}
-          renderSectionHeader={({ section }) => (
-            <AppText role="heading" variant="label" color="textSecondary" style={styles.letter}>
-              {section.key}
-            </AppText>
-          )}
+          renderSectionHeader={({ section }) => <GroupHeading>{section.key}</GroupHeading>}
           renderItem={({ item, index, section }) => (
             <ListCell index={index} cellCount={section.data.length}>
               <GlossaryRow term={item} onOpen={setTermId} />
@@ -97,6 +94,5 @@ export const GlossaryScreen = () => {
 
 const styles = StyleSheet.create({
   search: { ...pageColumn, paddingBottom: 10 },
-  provenance: { paddingHorizontal: 20 },
-  letter: { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 8 },
+  provenance: { paddingHorizontal: 8 },
 });

@@ -1,14 +1,14 @@
 import History from 'lucide-react-native/icons/history';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { groupByDay } from '../../features/history/groupByDay';
 import { selectHistory } from '../../features/history/historySlice';
 import { useSelectedCis } from '../../features/navigation/useSelectedCis';
 import { useAppSelector } from '../../features/store/hooks';
-import { AppText } from '../../shared/ui/AppText';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import { GroupHeading } from '../../shared/ui/GroupHeading';
 import { ListCell } from '../../shared/ui/ListCell';
 import { Screen } from '../../shared/ui/Screen';
 import { ScreenHeader } from '../../shared/ui/ScreenHeader';
@@ -49,15 +49,7 @@ export const HistoryScreen = () => {
           </EmptyState>
         }
         renderSectionHeader={({ section }) => (
-          <AppText
-            role="heading"
-            variant="small"
-            font="semiBold"
-            color="textSecondary"
-            style={styles.dayHeading}
-          >
-            {formatDayHeading(section.key)}
-          </AppText>
+          <GroupHeading>{formatDayHeading(section.key)}</GroupHeading>
         )}
         renderItem={({ item, index, section }) => (
           <ListCell index={index} cellCount={section.data.length}>
@@ -68,7 +60,3 @@ export const HistoryScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  dayHeading: { paddingHorizontal: 8, paddingTop: 14, paddingBottom: 8 },
-});

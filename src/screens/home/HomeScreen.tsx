@@ -16,13 +16,13 @@ import { LightStatusBar } from '../../widgets/layout/LightStatusBar';
 
 export const HomeScreen = () => {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const { isSplit } = useSplitLayout();
   const contentStyle = usePageContentStyle();
   const hasCatalog = useCatalogDatabase() !== null;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <LightStatusBar />
       {/* In the split layout the status bar spans both panes, so it keeps the page's colour. */}
       <View style={{ height: top, backgroundColor: isSplit ? colors.background : colors.header }} />

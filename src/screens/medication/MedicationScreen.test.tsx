@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { Linking } from 'react-native';
 
@@ -137,4 +137,29 @@ it('says when a link cannot be opened', async () => {
 it('keeps the name of a medication that has left the catalog', async () => {
   await renderMedication({ medication: [createMedicationRow({ cis: '90000002' })] });
   expect(listHeadings()).toEqual(['CALMOREX 500\u00a0mg', 'No longer listed']);
+});
+
+it('repeats the name in the header once it has scrolled out of view', async () => {
+  await renderMedication({});
+  const [name] = listHeadings();
+  fireEvent.scroll(screen.getByTestId('medication-detail'), {
+    nativeEvent: { contentOffset: { y: 300 } },
+  });
+  expect(listHeadings().slice(0, 2)).toEqual([name, name]);
+});
+
+it('lets the user unstar a medication that has left the catalog', async () => {
+  const favourite = {
+    cis: TEST_CIS,
+    name: 'CALMOREX 500 mg',
+    form: 'gélule',
+    addedAt: '2026-01-05T10:00:00.000Z',
+    knownAlertIds: [],
+  };
+  const { user } = await renderMedication(
+    { medication: [createMedicationRow({ cis: '90000002' })] },
+    { favourites: [favourite] },
+  );
+  await user.press(screen.getByRole('button', { name: 'Remove from favourites' }));
+  expect(screen.getByText('Removed from favourites')).toBeOnTheScreen();
 });

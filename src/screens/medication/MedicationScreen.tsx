@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCatalogDatabase } from '../../features/catalog/useCatalogDatabase';
+import { bindUnits } from '../../features/medication/bindUnits';
 import { findMedicationDetail } from '../../features/medication/medicationDetail';
 import type { ScreenProps } from '../../features/navigation/routes';
 import { useBackAction } from '../../features/navigation/useBackAction';
@@ -20,6 +21,11 @@ import { MedicationHeader } from '../../widgets/medication/MedicationHeader';
 import { UnlistedMedication } from '../../widgets/medication/UnlistedMedication';
 import { RatingShortcut } from '../../widgets/rating/RatingShortcut';
 
+/** The scroll offset at which the name's first line has left the viewport. */
+const NAME_SCROLL_OFFSET = 36;
+/** The header does not scroll and a name is never cut, so a longer name stays out of it. */
+const MAX_HEADER_NAME_LENGTH = 40;
+
 export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
   const { cis, scannedCip13 } = route.params;
   const goBack = useBackAction();
@@ -27,6 +33,7 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
   const detail = useMemo(() => database && findMedicationDetail(database, cis), [database, cis]);
   const { isRatingBelowViewport, scrollViewRef, scrollViewProps, onRatingLayout, scrollToRating } =
     useRatingPosition();
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
 
   if (database === null) {
     return (
@@ -40,11 +47,13 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
   }
 
   const favouriteButton = <FavouriteButton cis={cis} />;
+  const { title } = detail.summary;
+  const isNameInHeader = isNameScrolledOut && title.length <= MAX_HEADER_NAME_LENGTH;
   return (
     <Screen>
       {goBack && (
-        <ScreenHeader onBack={goBack}>
-          <View style={styles.fill} />
+        <ScreenHeader title={isNameInHeader ? bindUnits(title) : undefined} onBack={goBack}>
+          {!isNameInHeader && <View style={styles.fill} />}
           {favouriteButton}
         </ScreenHeader>
       )}
@@ -54,6 +63,10 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
           ref={scrollViewRef}
           contentContainerStyle={[styles.content, !goBack && styles.withoutHeader]}
           {...scrollViewProps}
+          onScroll={event => {
+            scrollViewProps.onScroll?.(event);
+            setIsNameScrolledOut(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET);
+          }}
         >
           <MedicationHeader detail={detail} action={!goBack && favouriteButton} />
           <MedicationCards

@@ -42,7 +42,12 @@ export const CodeEntryScreen = () => {
       return showError({ title: t('entry.incomplete') });
     }
     const result = resolveTypedCode(database, code);
-    return result.kind === 'found' ? openScannedBox(result) : showError(getFailureText(result));
+    if (result.kind !== 'found') {
+      return showError(getFailureText(result));
+    }
+    // Going back from the detail leads here, ready for the next box.
+    setCode('');
+    openScannedBox(result);
   };
 
   const changeCode = (text: string) => {

@@ -169,4 +169,13 @@ describe('a typed code', () => {
     await pressButton('Find the box');
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
+
+  it('is cleared for the next box once its medication opens', async () => {
+    const { user, pressButton } = await openScanner();
+    await pressButton('Type the code');
+    await user.paste(screen.getByLabelText('Code on the box (13 or 7 digits)'), '900 000 1');
+    await pressButton('Find the box');
+    await pressButton('Back');
+    expect(screen.getByLabelText('Code on the box (13 or 7 digits)')).toHaveDisplayValue('');
+  });
 });

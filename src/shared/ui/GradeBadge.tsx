@@ -52,6 +52,8 @@ export const GradeBadge = ({ range, size = 'row' }: Props) => {
       style={[
         styles.badge,
         { width: side, height: side, borderRadius: side / 3, backgroundColor: background },
+        // A selected row has the same tint as a range.
+        range?.best !== range?.worst && [styles.outlined, { borderColor: text }],
       ]}
     >
       {range === null && size !== 'row' ? (
@@ -68,5 +70,6 @@ export const GradeBadge = ({ range, size = 'row' }: Props) => {
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },
+  outlined: { borderWidth: 1.5 },
   label: { fontFamily: fonts.bold, textAlign: 'center', includeFontPadding: false },
 });

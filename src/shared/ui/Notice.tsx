@@ -28,7 +28,11 @@ export const Notice = ({ icon, tone = 'accent', title, message, children }: Prop
     >
       <View style={styles.content}>
         {title !== undefined && (
-          <AppText role="heading" variant="label" color={foreground}>
+          <AppText
+            role="heading"
+            variant="label"
+            color={foreground === 'textSecondary' ? 'text' : foreground}
+          >
             {title}
           </AppText>
         )}

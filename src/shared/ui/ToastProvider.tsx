@@ -12,7 +12,8 @@ import { TextButton } from './TextButton';
 const TOAST_DURATION_MS = 4000;
 /** Long enough to reach the action with a screen reader. */
 const ACTION_TOAST_DURATION_MS = 10_000;
-const TAB_BAR_CLEARANCE = 84;
+/** The height of the tab bar or of an action bar, with a gap. */
+const BAR_CLEARANCE = 76;
 
 type Toast = { message: string; action?: { label: string; onPress(): void } };
 
@@ -22,9 +23,13 @@ const [ToastContext, useToastContext] =
 /** Returns `showToast`. A new toast replaces the visible one. */
 export const useToast = useToastContext;
 
-type Props = { children: ReactNode };
+type Props = {
+  /** The number of bars that can be stacked at the bottom of the window, under a toast. */
+  bottomBarCount: number;
+  children: ReactNode;
+};
 
-export const ToastProvider = ({ children }: Props) => {
+export const ToastProvider = ({ bottomBarCount, children }: Props) => {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
@@ -48,10 +53,19 @@ export const ToastProvider = ({ children }: Props) => {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.container, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+        <View
+          style={[
+            styles.container,
+            { bottom: Math.max(bottom, metrics.pageMargin) + bottomBarCount * BAR_CLEARANCE },
+          ]}
+        >
           <Animated.View
             entering={FadeInDown.duration(metrics.animationDuration)}
-            style={[styles.toast, { backgroundColor: colors.toast }]}
+            style={[
+              styles.toast,
+              { backgroundColor: colors.toast },
+              toast.action ? styles.withAction : styles.withoutAction,
+            ]}
           >
             <AppText variant="small" font="medium" color="onToast" style={styles.message}>
               {toast.message}
@@ -75,8 +89,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: {
-    width: '100%',
-    maxWidth: 480,
     minHeight: metrics.controlHeight,
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,5 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: metrics.cardPadding,
     borderRadius: metrics.cardRadius,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  withAction: { width: '100%', maxWidth: 480 },
+  withoutAction: { maxWidth: '100%', pointerEvents: 'none' },
+  message: { flexGrow: 1, paddingVertical: 10 },
 });

@@ -27,7 +27,7 @@ export const DoNotStopAdvice = ({ isInAlert }: Props) => {
 
 const styles = StyleSheet.create({
   advice: {
-    paddingHorizontal: 14,
+    paddingHorizontal: 16,
     paddingVertical: 12,
     borderRadius: metrics.innerRadius,
   },

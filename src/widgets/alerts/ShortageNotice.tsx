@@ -5,8 +5,8 @@ import { useFormatters } from '../../features/localisation/formatters';
 import { formatLabel } from '../../features/medication/formatSourceText';
 import type { ShortageGroup } from '../../features/medication/officialNotices';
 import { AppText } from '../../shared/ui/AppText';
-import { Notice } from '../../shared/ui/Notice';
 import { SourceFooter } from '../sources/SourceFooter';
+import { AlertCard } from './AlertCard';
 
 type Props = { group: ShortageGroup };
 
@@ -19,12 +19,8 @@ export const ShortageNotice = ({ group: { shortage, boxLabels } }: Props) => {
     boxLabels.length > 0 && t('shortage.boxes', { count: boxLabels.length }),
   ];
   return (
-    <Notice
-      icon={PackageX}
-      tone="warning"
-      title={t(`shortage.${shortage.status}`)}
-      message={sentences.filter(Boolean).join(' ')}
-    >
+    <AlertCard icon={PackageX} tone="warning" title={t(`shortage.${shortage.status}`)}>
+      <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
       {boxLabels.map((label, index) => (
         <AppText key={index} variant="small" font="medium" isFrench>
           {formatLabel(label)}
@@ -36,6 +32,6 @@ export const ShortageNotice = ({ group: { shortage, boxLabels } }: Props) => {
         url={shortage.source_url}
         hasDivider={false}
       />
-    </Notice>
+    </AlertCard>
   );
 };

@@ -1,11 +1,10 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GlossaryTerm } from '../../features/glossary/glossaryTerms';
 import { useLanguage } from '../../features/settings/useLanguage';
 import { AppText } from '../../shared/ui/AppText';
-import { Icon } from '../../shared/ui/Icon';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { Touchable } from '../../shared/ui/Touchable';
 
 type Props = { term: GlossaryTerm; onOpen(termId: string): void };
@@ -27,7 +26,7 @@ export const GlossaryRow = memo(({ term: { id, name, definition }, onOpen }: Pro
           {definition[language]}
         </AppText>
       </View>
-      <Icon glyph={ChevronRight} color="textSecondary" size={20} />
+      <RowChevron />
     </Touchable>
   );
 });

@@ -9,7 +9,7 @@ describe('RecentHistory', () => {
   it('invites a first scan or search when the history is empty', async () => {
     await renderApp();
 
-    expect(screen.getByRole('heading', { name: 'Start with a box at hand' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Start with any box' })).toBeOnTheScreen();
   });
 
   it('shows the five latest medications', async () => {

@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/history';
+import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +27,7 @@ export const RecentHistory = () => {
   if (entries.length === 0) {
     return (
       <Card>
-        <EmptyState icon={History} title={t('firstUse.title')} message={t('firstUse.message')} />
+        <EmptyState icon={Package} title={t('firstUse.title')} message={t('firstUse.message')} />
       </Card>
     );
   }

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { bindUnits } from '../../features/medication/bindUnits';
 import { formatRoutes } from '../../features/medication/formatSourceText';
 import type { MedicationDetail } from '../../features/medication/medicationDetail';
+import { joinParts } from '../../shared/joinParts';
 import type { TextVariant } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { Chip } from '../../shared/ui/Chip';
@@ -51,7 +52,7 @@ export const MedicationHeader = ({ detail, action }: Props) => {
             {bindUnits(summary.title)}
           </AppText>
           <AppText color="textSecondary" isFrench>
-            {bindUnits(subtitleParts.filter(Boolean).join(' · '))}
+            {bindUnits(joinParts(subtitleParts))}
           </AppText>
         </View>
         {action}

@@ -56,7 +56,7 @@ export const MedicationRow = ({
       </AppText>
       <AppText variant="small" color="textSecondary">
         <HighlightedText text={formDescription} name={name} query={query} />
-        {note ? ` · ${note}` : ''}
+        {note ? `\u00a0· ${note}` : ''}
       </AppText>
       {holder !== '' && (
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>

@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../shared/theme/ThemeContext';
-import { Icon } from '../../shared/ui/Icon';
 import { MediaRow } from '../../shared/ui/MediaRow';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { Touchable } from '../../shared/ui/Touchable';
 
 export type RowInteractionProps = Pick<
@@ -38,10 +37,7 @@ export const MedicationRowLayout = ({
         style={styles.row}
         {...touchableProps}
       >
-        <MediaRow
-          leading={badge}
-          trailing={<Icon glyph={ChevronRight} color="textSecondary" size={20} />}
-        >
+        <MediaRow leading={badge} trailing={<RowChevron />}>
           {children}
         </MediaRow>
       </Touchable>

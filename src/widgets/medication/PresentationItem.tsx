@@ -6,6 +6,7 @@ import type { PresentationRow } from '../../../server/contract/catalogRows';
 import { formatCip13 } from '../../features/barcode/formatCip13';
 import { useFormatters } from '../../features/localisation/formatters';
 import { formatLabel } from '../../features/medication/formatSourceText';
+import { joinParts } from '../../shared/joinParts';
 import { AppText } from '../../shared/ui/AppText';
 import { Chip } from '../../shared/ui/Chip';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
@@ -21,12 +22,10 @@ export const PresentationItem = ({ presentation, isScanned }: Props) => {
     .split(';')
     .map(rate => formatPercent(Number(rate)))
     .join(t('boxes.rateSeparator'));
-  const cost = [
+  const cost = joinParts([
     price_cents !== null && formatPrice(price_cents),
     reimbursement_rates !== '' && t('boxes.reimbursed', { rates }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <View style={styles.item}>

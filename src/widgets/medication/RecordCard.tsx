@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MedicationDetail } from '../../features/medication/medicationDetail';
+import { joinParts } from '../../shared/joinParts';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { CardHeader } from '../../shared/ui/CardHeader';
@@ -21,7 +22,7 @@ export const RecordCard = ({ detail: { summary, facts, datasets } }: Props) => {
   ];
   const fields = [
     { label: t('record.holder'), value: summary.holder },
-    { label: t('record.status'), value: statusLabels.filter(Boolean).join(' · ') },
+    { label: t('record.status'), value: joinParts(statusLabels) },
   ];
   return (
     <Card>

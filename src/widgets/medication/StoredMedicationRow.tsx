@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalogDatabase } from '../../features/catalog/useCatalogDatabase';
 import { findMedicationSummary } from '../../features/medication/medicationSummary';
+import { joinParts } from '../../shared/joinParts';
 import { MedicationRow } from './MedicationRow';
 import type { RowInteractionProps } from './MedicationRowLayout';
 import { UnlistedMedicationRow } from './UnlistedMedicationRow';
@@ -25,6 +26,6 @@ export const StoredMedicationRow = ({ medication, note, ...rowProps }: Props) =>
     return <MedicationRow medication={summary} note={note} {...rowProps} />;
   }
   // Without a catalog, nothing shows that the medication has left it.
-  const subtitle = [database && t('noLongerListed'), form, note].filter(Boolean).join(' · ');
+  const subtitle = joinParts([database && t('noLongerListed'), form, note]);
   return <UnlistedMedicationRow title={name} subtitle={subtitle} {...rowProps} />;
 };

@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import type { SubstanceRow } from '../../../server/contract/catalogRows';
 import { bindUnits } from '../../features/medication/bindUnits';
 import type { MedicationDetail } from '../../features/medication/medicationDetail';
+import { joinParts } from '../../shared/joinParts';
 import { AppText } from '../../shared/ui/AppText';
 import { Card } from '../../shared/ui/Card';
 import { CardHeader } from '../../shared/ui/CardHeader';
 import { FoldedList } from '../../shared/ui/FoldedList';
 import { DatasetFooter } from '../sources/DatasetFooter';
-
-const joinParts = (parts: (string | false)[]) => bindUnits(parts.filter(Boolean).join(' · '));
 
 type Props = { detail: MedicationDetail };
 
@@ -26,19 +25,25 @@ export const SubstancesCard = ({ detail }: Props) => {
   // Each strength stays beside its own name: a salt weighs more than its active part.
   const renderSubstance = (substance: SubstanceRow) => {
     const { name, strength, moiety_name, moiety_strength, strength_reference } = substance;
+    // The source's phrase is French in both languages, so its preposition is too.
     const quantityBasis = joinParts([
       hasSeveralComponents && substance.component,
-      strength_reference && t('substances.reference', { reference: strength_reference }),
+      strength_reference && `pour ${strength_reference}`,
     ]);
     const salt = moiety_name && t('substances.salt', { salt: joinParts([name, strength]) });
     return (
       <View key={substance.position} style={styles.substance}>
         <AppText font="medium" isFrench>
-          {joinParts(moiety_name ? [moiety_name, moiety_strength] : [name, strength])}
+          {bindUnits(joinParts(moiety_name ? [moiety_name, moiety_strength] : [name, strength]))}
         </AppText>
-        {[salt, quantityBasis].filter(Boolean).map(line => (
-          <AppText key={line} variant="small" color="textSecondary">
-            {line}
+        {[quantityBasis, salt].filter(Boolean).map(line => (
+          <AppText
+            key={line}
+            variant="small"
+            color="textSecondary"
+            isFrench={line === quantityBasis}
+          >
+            {bindUnits(line)}
           </AppText>
         ))}
       </View>

@@ -8,6 +8,7 @@ import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { useAppSelector } from '../../features/store/hooks';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import { FavouriteButton } from '../favourites/FavouriteButton';
 import { MessageScreen } from '../layout/MessageScreen';
 
 type Props = { cis: string };
@@ -21,7 +22,10 @@ export const UnlistedMedication = ({ cis }: Props) => {
       (selectFavourite(state, cis) ?? selectHistory(state).find(entry => entry.cis === cis))?.name,
   );
   return (
-    <MessageScreen title={storedName && bindUnits(storedName)}>
+    <MessageScreen
+      title={storedName && bindUnits(storedName)}
+      action={<FavouriteButton cis={cis} />}
+    >
       <EmptyState
         icon={Archive}
         tone="neutral"

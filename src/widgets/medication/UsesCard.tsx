@@ -1,4 +1,4 @@
-import BookDashed from 'lucide-react-native/icons/book-dashed';
+import BookX from 'lucide-react-native/icons/book-x';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import type { LeafletRow } from '../../../server/contract/catalogRows';
 import { Card } from '../../shared/ui/Card';
 import { CardHeader } from '../../shared/ui/CardHeader';
 import { Notice } from '../../shared/ui/Notice';
-import { OfficialText } from '../sources/OfficialText';
+import { FoldedOfficialText } from '../sources/FoldedOfficialText';
 import { SourceFooter } from '../sources/SourceFooter';
 
 type Props = { leaflet: LeafletRow | undefined };
@@ -16,7 +16,7 @@ export const UsesCard = ({ leaflet }: Props) => {
   if (!leaflet) {
     return (
       <Notice
-        icon={BookDashed}
+        icon={BookX}
         tone="surface"
         title={t('noLeaflet.title')}
         message={t('noLeaflet.message')}
@@ -29,7 +29,7 @@ export const UsesCard = ({ leaflet }: Props) => {
   return (
     <Card>
       <CardHeader icon={Target} title={t('uses')} />
-      <OfficialText text={leaflet.uses_excerpt} />
+      <FoldedOfficialText text={leaflet.uses_excerpt} />
       <SourceFooter publisher="ansm" date={leaflet.updated_at} url={leaflet.source_url} />
     </Card>
   );

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { EvaluationRow } from '../../../server/contract/catalogRows';
 import { useFormatters } from '../../features/localisation/formatters';
+import { formatLabel } from '../../features/medication/formatSourceText';
 import { AppText } from '../../shared/ui/AppText';
 import { DividedList } from '../../shared/ui/DividedList';
 import { GradeBadge } from '../../shared/ui/GradeBadge';
+import { FoldedOfficialText } from '../sources/FoldedOfficialText';
 import { OfficialText } from '../sources/OfficialText';
 import { OriginalLink } from '../sources/OriginalLink';
 
@@ -31,7 +33,12 @@ export const EvaluationList = ({ evaluations, footerUrl }: Props) => {
               </AppText>
             </AppText>
           </View>
-          <OfficialText text={text} />
+          {/* A low rating can concern one use only, so its text is never folded. */}
+          {evaluations.length > 1 && (grade === 'A' || grade === 'B') ? (
+            <FoldedOfficialText text={formatLabel(text)} />
+          ) : (
+            <OfficialText text={formatLabel(text)} />
+          )}
           {source_url !== footerUrl && (
             <View style={styles.link}>
               <OriginalLink

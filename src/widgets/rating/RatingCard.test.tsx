@@ -44,6 +44,30 @@ it.each(['C', 'D'])('shows the official text of a %s unfolded', async grade => {
   expect(screen.getByText(`Texte officiel ${grade}.`)).toBeOnTheScreen();
 });
 
+describe('a range with long official texts', () => {
+  const createLongText = grade => `Texte ${grade}.${' Dans cet usage.'.repeat(50)}`;
+  const renderLongRange = () =>
+    renderRating(['A', 'D'], {
+      evaluation: ['A', 'D'].map(grade => createEvaluation(grade, { text: createLongText(grade) })),
+    });
+
+  it('never folds the text of the D', async () => {
+    await renderLongRange();
+    expect(screen.getByText(createLongText('D'))).not.toHaveProp('numberOfLines');
+  });
+
+  it('unfolds the text of the A after one press', async () => {
+    const { user } = await renderLongRange();
+    await user.press(screen.getByRole('button', { name: 'Read more' }));
+    expect(screen.getByText(createLongText('A'))).not.toHaveProp('numberOfLines');
+  });
+
+  it('puts the do-not-stop advice above them', async () => {
+    await renderLongRange();
+    expect(screen.getAllByText(/^(Do not stop|Texte)/)[0]).toHaveTextContent(DO_NOT_STOP);
+  });
+});
+
 it('marks the official text as French for screen readers', async () => {
   await renderRating(['D']);
   expect(screen.getByText('Texte officiel D.')).toHaveProp('accessibilityLanguage', 'fr-FR');

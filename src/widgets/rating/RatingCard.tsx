@@ -31,7 +31,6 @@ export const RatingCard = ({ detail, onLayout }: Props) => {
       <EvaluationList evaluations={currentEvaluations} footerUrl={footerUrl} />
       {gradeRange && (
         <AppText variant="caption" color="textSecondary">
-          {isPartlyInsufficient && `${t('rating.insufficientMeaning')} `}
           {t('rating.shorthand')}
         </AppText>
       )}
@@ -46,7 +45,12 @@ export const RatingCard = ({ detail, onLayout }: Props) => {
       <RatingHeader range={gradeRange} />
       {gradeRange && <GradeScale activeGrades={currentEvaluations.map(({ grade }) => grade)} />}
       <AppText>{t(`rating.meaning.${kind}`)}</AppText>
-      {(needsCaution || kind === 'noGrade') && currentList}
+      {/* The cautions precede the official texts, which can fill several screens. */}
+      {isPartlyInsufficient && (
+        <AppText variant="small" color="textSecondary">
+          {t('rating.insufficientMeaning')}
+        </AppText>
+      )}
       {earlierGradeLabels.length > 0 && (
         <Notice
           icon={History}
@@ -58,6 +62,7 @@ export const RatingCard = ({ detail, onLayout }: Props) => {
         />
       )}
       {needsCaution && alerts.length === 0 && <DoNotStopAdvice />}
+      {(needsCaution || kind === 'noGrade') && currentList}
       {(kind === 'A' || kind === 'B') && (
         <Disclosure label={t('rating.officialText')}>{currentList}</Disclosure>
       )}

@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     left: metrics.pageMargin,
     right: metrics.pageMargin,
     bottom: 8,
-    alignItems: 'center',
+    // An alert's heading starts at the left.
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
   pill: {

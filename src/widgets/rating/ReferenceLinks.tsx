@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { useOpenMedication } from '../../features/navigation/useOpenMedication';
 import { metrics } from '../../shared/theme/metrics';
 import { useTheme } from '../../shared/theme/ThemeContext';
 import { AppText } from '../../shared/ui/AppText';
-import { Icon } from '../../shared/ui/Icon';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { Touchable } from '../../shared/ui/Touchable';
 
 type Props = { references: MedicationSummary[] };
@@ -28,12 +27,14 @@ export const ReferenceLinks = ({ references }: Props) => {
         <AppText variant="small" color="textSecondary">
           {t('genericOf')}
         </AppText>
-        <AppText variant="label">
+        <AppText variant="label" isFrench>
           {bindUnits(title)}
-          <AppText variant="small" color="textSecondary">{` · ${formDescription}`}</AppText>
+        </AppText>
+        <AppText variant="small" color="textSecondary" isFrench>
+          {formDescription}
         </AppText>
       </View>
-      <Icon glyph={ChevronRight} color="textSecondary" size={20} />
+      <RowChevron />
     </Touchable>
   ));
 };
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingHorizontal: 14,
+    paddingHorizontal: 16,
     paddingVertical: 12,
     borderRadius: metrics.innerRadius,
   },

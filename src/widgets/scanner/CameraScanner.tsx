@@ -33,7 +33,7 @@ export const CameraScanner = ({ database, isPermissionGranted, onUnavailable }: 
   const { cameraProps, hasTorch, isTorchOn, toggleTorch, failure, clearFailure } =
     useScanner(database);
   const placement = isSplit
-    ? [styles.inPane, { marginTop: top + metrics.pageMargin }]
+    ? [styles.inPane, { marginTop: top + 8 }]
     : { paddingTop: top, paddingLeft: left, paddingRight: right };
 
   return (
@@ -85,7 +85,7 @@ export const CameraScanner = ({ database, isPermissionGranted, onUnavailable }: 
 
 const styles = StyleSheet.create({
   scanner: { flex: 1, overflow: 'hidden' },
-  inPane: { margin: metrics.pageMargin, paddingTop: 4, borderRadius: metrics.cardRadius },
+  inPane: { margin: metrics.pageMargin, borderRadius: metrics.cardRadius },
   header: {
     // The viewfinder's mask extends under the header.
     zIndex: 1,

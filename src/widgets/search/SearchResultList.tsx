@@ -5,6 +5,7 @@ import { useOpenMedication } from '../../features/navigation/useOpenMedication';
 import { useSelectedCis } from '../../features/navigation/useSelectedCis';
 import { MAX_RESULT_COUNT, type SearchResult } from '../../features/search/searchMedications';
 import { AppText } from '../../shared/ui/AppText';
+import { GroupHeading } from '../../shared/ui/GroupHeading';
 import { ListCell } from '../../shared/ui/ListCell';
 import { usePageContentStyle } from '../../shared/ui/usePageContentStyle';
 import { MedicationRow } from '../medication/MedicationRow';
@@ -37,16 +38,9 @@ export const SearchResultList = ({ result, query }: Props) => {
       keyboardDismissMode="on-drag"
       windowSize={5}
       renderSectionHeader={({ section }) => (
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="small"
-          font="semiBold"
-          color="textSecondary"
-          style={[styles.sectionTitle, section !== sections[0] && styles.laterSectionTitle]}
-        >
+        <GroupHeading aria-live="polite" style={section === sections[0] && styles.firstHeading}>
           {section.title}
-        </AppText>
+        </GroupHeading>
       )}
       renderItem={({ item, index, section }) => (
         <ListCell index={index} cellCount={section.data.length}>
@@ -71,7 +65,6 @@ export const SearchResultList = ({ result, query }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  sectionTitle: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 8 },
-  laterSectionTitle: { paddingTop: 20 },
+  firstHeading: { paddingTop: 4 },
   footer: { paddingHorizontal: 20, paddingTop: 16 },
 });

@@ -3,7 +3,6 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Database from 'lucide-react-native/icons/database';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { isUpdateRunning, selectCatalog } from '../../features/catalog/catalogSlice';
 import { updateCatalog } from '../../features/catalog/catalogThunks';
@@ -13,6 +12,7 @@ import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { IconTile } from '../../shared/ui/IconTile';
+import { MediaRow } from '../../shared/ui/MediaRow';
 import { Notice } from '../../shared/ui/Notice';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
@@ -42,22 +42,19 @@ export const CatalogUpdateCard = () => {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <IconTile icon={Database} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="label">
-            {t('name')}
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {installed
-              ? t('version', {
-                  version: installed.version,
-                  date: formatDate(installed.publishedAt),
-                })
-              : t('notInstalled')}
-          </AppText>
-        </View>
-      </View>
+      <MediaRow leading={<IconTile icon={Database} />}>
+        <AppText role="heading" variant="label">
+          {t('name')}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {installed
+            ? t('version', {
+                version: installed.version,
+                date: formatDate(installed.publishedAt),
+              })
+            : t('notInstalled')}
+        </AppText>
+      </MediaRow>
       <Button
         variant="secondary"
         icon={RefreshCw}
@@ -83,8 +80,3 @@ export const CatalogUpdateCard = () => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1 },
-});

@@ -1,5 +1,4 @@
 import BookA from 'lucide-react-native/icons/book-a';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenRoute } from '../../features/navigation/useOpenRoute';
 import { AppText } from '../../shared/ui/AppText';
-import { Icon } from '../../shared/ui/Icon';
 import { IconTile } from '../../shared/ui/IconTile';
 import { ListCell } from '../../shared/ui/ListCell';
+import { MediaRow } from '../../shared/ui/MediaRow';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { Touchable } from '../../shared/ui/Touchable';
 
 const LINKS = [
@@ -26,11 +26,9 @@ export const SettingsLinks = () => {
       {LINKS.map(({ name, icon }, index) => (
         <ListCell key={name} index={index} cellCount={LINKS.length}>
           <Touchable onPress={() => openRoute({ name })} style={styles.row}>
-            <IconTile icon={icon} />
-            <AppText font="medium" style={styles.label}>
-              {t(`links.${name}`)}
-            </AppText>
-            <Icon glyph={ChevronRight} color="textSecondary" size={20} />
+            <MediaRow leading={<IconTile icon={icon} />} trailing={<RowChevron />}>
+              <AppText font="medium">{t(`links.${name}`)}</AppText>
+            </MediaRow>
           </Touchable>
         </ListCell>
       ))}
@@ -40,12 +38,8 @@ export const SettingsLinks = () => {
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
     paddingLeft: 20,
     paddingRight: 16,
     paddingVertical: 12,
   },
-  label: { flex: 1 },
 });

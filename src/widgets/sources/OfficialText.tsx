@@ -6,8 +6,10 @@ import { AppText } from '../../shared/ui/AppText';
 const BULLET = '• ';
 
 // French typography puts a space inside quotation marks and before these signs.
-const bindPunctuation = (text: string) =>
-  text.replace(/ (?=[:;?!»])/g, '\u00a0').replace(/« /g, '«\u00a0');
+export const formatOfficialText = (text: string) =>
+  bindUnits(text)
+    .replace(/ (?=[:;?!»])/g, '\u00a0')
+    .replace(/« /g, '«\u00a0');
 
 type Props = { text: string };
 
@@ -27,7 +29,7 @@ export const OfficialText = ({ text }: Props) => (
               </AppText>
             )}
             <AppText isFrench>
-              {bindPunctuation(bindUnits(isListItem ? line.slice(BULLET.length) : line))}
+              {formatOfficialText(isListItem ? line.slice(BULLET.length) : line)}
             </AppText>
           </View>
         );

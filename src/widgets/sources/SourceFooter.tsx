@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   container: { marginBottom: -6 },
   divider: { marginBottom: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  source: { flexGrow: 1, flexBasis: 150 },
+  source: { flexGrow: 1, flexBasis: 150, paddingVertical: 6 },
 });
