@@ -5,6 +5,8 @@ import type { GlossaryTerm } from '../src/features/glossary/glossaryTerms';
 import type { DocumentSectionKey } from '../src/features/leaflet/leafletDocument';
 import { TEST_CIS } from './createTestCatalog';
 
+export const TEST_REVISION = '0a1b2c3d';
+
 export const createLeaflet = (
   htmlByKey: Partial<Record<DocumentSectionKey, string>> = {},
   overrides: Partial<Leaflet> = {},
@@ -19,6 +21,7 @@ export const createLeaflet = (
 
 export const createLeafletRow = ({ cis, updatedAt, sourceUrl }: Leaflet): LeafletRow => ({
   cis,
+  revision: TEST_REVISION,
   updated_at: updatedAt,
   source_url: sourceUrl,
   uses_excerpt: '',

@@ -10,8 +10,12 @@ const FILE_NAME_PATTERN = /^leaflet-\d+\.json$/;
 const cacheEntrySchema = z.object({
   formatVersion: z.literal(CACHE_FORMAT_VERSION),
   fetchedAt: z.iso.datetime(),
+  /** The leaflet's revision in the catalog that was installed at `fetchedAt`. */
+  revision: z.string(),
   leaflet: leafletSchema,
 });
+
+type CacheEntry = z.infer<typeof cacheEntrySchema>;
 
 const getFileName = (cis: string) => `leaflet-${cis}.json`;
 
@@ -19,20 +23,25 @@ const getFileName = (cis: string) => `leaflet-${cis}.json`;
 export const readCachedLeaflet = async (
   fileStore: FileStore,
   cis: string,
-): Promise<Leaflet | null> => {
+): Promise<CacheEntry | null> => {
   try {
     const text = await fileStore.readTextFile(getFileName(cis));
-    const { leaflet } = cacheEntrySchema.parse(JSON.parse(text));
-    return leaflet.cis === cis ? leaflet : null;
+    const entry = cacheEntrySchema.parse(JSON.parse(text));
+    return entry.leaflet.cis === cis ? entry : null;
   } catch {
     return null;
   }
 };
 
-export const writeCachedLeaflet = (fileStore: FileStore, leaflet: Leaflet): Promise<void> => {
-  const entry: z.infer<typeof cacheEntrySchema> = {
+export const writeCachedLeaflet = (
+  fileStore: FileStore,
+  leaflet: Leaflet,
+  revision: string,
+): Promise<void> => {
+  const entry: CacheEntry = {
     formatVersion: CACHE_FORMAT_VERSION,
     fetchedAt: new Date().toISOString(),
+    revision,
     leaflet,
   };
   return fileStore.writeTextFile(getFileName(leaflet.cis), JSON.stringify(entry));

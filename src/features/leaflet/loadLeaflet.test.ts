@@ -1,6 +1,6 @@
 import { TEST_CIS } from '../../../test/createTestCatalog';
 import { createTestDevice, launchStore } from '../../../test/createTestDevice';
-import { createLeaflet } from '../../../test/createTestLeaflet';
+import { createLeaflet, TEST_REVISION } from '../../../test/createTestLeaflet';
 import { deleteCachedLeaflets, writeCachedLeaflet } from './leafletCache';
 import { loadLeaflet } from './loadLeaflet';
 
@@ -13,7 +13,13 @@ const createLoader = async () => {
   const { store } = await launchStore(services);
   const collectStates = async () => {
     const states = [];
-    await store.dispatch(loadLeaflet({ ...leaflet, onStateChange: state => states.push(state) }));
+    await store.dispatch(
+      loadLeaflet({
+        ...leaflet,
+        revision: TEST_REVISION,
+        onStateChange: state => states.push(state),
+      }),
+    );
     return states;
   };
   return { ...services, api, store, collectStates };
@@ -37,16 +43,25 @@ describe('loadLeaflet', () => {
 
   it('reports the old copy, then the newer leaflet', async () => {
     const { fileStore, collectStates } = await createLoader();
-    await writeCachedLeaflet(fileStore, oldLeaflet);
+    await writeCachedLeaflet(fileStore, oldLeaflet, TEST_REVISION);
     expect(await collectStates()).toEqual([
       { status: 'refreshing', leaflet: oldLeaflet },
       { status: 'current', leaflet },
     ]);
   });
 
+  it.each([
+    ['the same date', leaflet.updatedAt],
+    ['a later date, after a rollback', '2026-09-01'],
+  ])('replaces a copy of another revision that has %s', async (_description, updatedAt) => {
+    const { fileStore, collectStates } = await createLoader();
+    await writeCachedLeaflet(fileStore, { ...oldLeaflet, updatedAt }, 'ffffffff');
+    expect((await collectStates()).at(-1)).toEqual({ status: 'current', leaflet });
+  });
+
   it('keeps the old copy when the refetch fails', async () => {
     const { api, fileStore, collectStates } = await createLoader();
-    await writeCachedLeaflet(fileStore, oldLeaflet);
+    await writeCachedLeaflet(fileStore, oldLeaflet, TEST_REVISION);
     api.mode = 'error';
     expect((await collectStates()).at(-1)).toEqual({ status: 'outdated', leaflet: oldLeaflet });
   });
@@ -63,7 +78,7 @@ describe('loadLeaflet', () => {
     ['holds another medication', text => text.replace(TEST_CIS, '90000002')],
   ])('fetches again when the file %s', async (_description, damageText) => {
     const { fileStore, collectStates } = await createLoader();
-    await writeCachedLeaflet(fileStore, createLeaflet());
+    await writeCachedLeaflet(fileStore, createLeaflet(), TEST_REVISION);
     await fileStore.writeTextFile(FILE_NAME, damageText(await fileStore.readTextFile(FILE_NAME)));
     expect(await collectStates()).toEqual([{ status: 'current', leaflet }]);
   });
@@ -90,9 +105,9 @@ describe('loadLeaflet', () => {
 describe('deleteCachedLeaflets', () => {
   it('deletes only the leaflets that are not kept', async () => {
     const { fileStore, store } = await createLoader();
-    await writeCachedLeaflet(fileStore, leaflet);
+    await writeCachedLeaflet(fileStore, leaflet, TEST_REVISION);
     const expectedFileNames = await fileStore.listFiles();
-    await writeCachedLeaflet(fileStore, createLeaflet({}, { cis: '90000002' }));
+    await writeCachedLeaflet(fileStore, createLeaflet({}, { cis: '90000002' }), TEST_REVISION);
     await store.dispatch(deleteCachedLeaflets({ keptCisList: [TEST_CIS] }));
     expect(await fileStore.listFiles()).toEqual(expectedFileNames);
   });

@@ -12,19 +12,21 @@ export type LeafletLoadState =
 
 type LoadRequest = {
   cis: string;
-  /** The leaflet's date in the catalog. */
+  /** The leaflet's date and revision in the catalog. */
   updatedAt: string;
+  revision: string;
   onStateChange(state: LeafletLoadState): void;
 };
 
 /** Reports the cached copy first, so that a slow refetch never delays reading. Never rejects. */
 export const loadLeaflet =
-  ({ cis, updatedAt, onStateChange }: LoadRequest): AppThunk<Promise<void>> =>
+  ({ cis, updatedAt, revision, onStateChange }: LoadRequest): AppThunk<Promise<void>> =>
   async (_dispatch, _getState, { services: { fileStore, network }, apiClient }) => {
-    const cachedLeaflet = await readCachedLeaflet(fileStore, cis);
-    if (cachedLeaflet !== null) {
-      const isCurrent = cachedLeaflet.updatedAt >= updatedAt;
-      onStateChange({ status: isCurrent ? 'current' : 'refreshing', leaflet: cachedLeaflet });
+    const cacheEntry = await readCachedLeaflet(fileStore, cis);
+    if (cacheEntry !== null) {
+      const isCurrent =
+        cacheEntry.revision === revision && cacheEntry.leaflet.updatedAt >= updatedAt;
+      onStateChange({ status: isCurrent ? 'current' : 'refreshing', leaflet: cacheEntry.leaflet });
       if (isCurrent) {
         return;
       }
@@ -34,10 +36,10 @@ export const loadLeaflet =
       const leaflet = await fetchLeaflet(apiClient, cis);
       onStateChange({ status: leaflet.updatedAt >= updatedAt ? 'current' : 'outdated', leaflet });
       // After a failed write, the next view fetches the leaflet again.
-      await writeCachedLeaflet(fileStore, leaflet).catch(() => undefined);
+      await writeCachedLeaflet(fileStore, leaflet, revision).catch(() => undefined);
     } catch (error) {
-      if (cachedLeaflet !== null) {
-        onStateChange({ status: 'outdated', leaflet: cachedLeaflet });
+      if (cacheEntry !== null) {
+        onStateChange({ status: 'outdated', leaflet: cacheEntry.leaflet });
       } else if (isAxiosError(error) && error.response?.status === 404) {
         onStateChange({ status: 'noLeaflet' });
       } else {

@@ -1,46 +1,32 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import type { LeafletRow } from '../../../server/contract/catalogRows';
 import { useServices } from '../../shared/services/ServicesContext';
 import { useCatalogDatabase } from '../catalog/useCatalogDatabase';
+import { findMedicationDetail } from '../medication/medicationDetail';
 import { useAppDispatch } from '../store/hooks';
 import { loadLeaflet, type LeafletLoadState } from './loadLeaflet';
-
-type LeafletListing = {
-  title: string;
-  originalUrl: string;
-  /** Null when the medication has no leaflet. */
-  updatedAt: LeafletRow['updated_at'] | null;
-};
-
-const LISTING_QUERY = `
-  SELECT title, coalesce(leaflet.source_url, medication.source_url) AS originalUrl,
-    leaflet.updated_at AS updatedAt
-  FROM medication LEFT JOIN leaflet USING (cis) WHERE cis = ?`;
 
 /** Loads a leaflet from the cache or the server. Remount the caller to change `cis`. */
 export const useLeaflet = (cis: string) => {
   const dispatch = useAppDispatch();
   const { network } = useServices();
   const database = useCatalogDatabase();
-  const listing = useMemo(
-    () => database?.selectRows<LeafletListing>(LISTING_QUERY, [cis])[0],
-    [database, cis],
-  );
-  const updatedAt = listing?.updatedAt ?? null;
+  const detail = useMemo(() => database && findMedicationDetail(database, cis), [database, cis]);
+  const updatedAt = detail?.leaflet?.updated_at;
+  const revision = detail?.leaflet?.revision ?? '';
   const [loadState, setLoadState] = useState<LeafletLoadState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     let isActive = true;
-    if (updatedAt !== null) {
+    if (updatedAt !== undefined) {
       const onStateChange = (state: LeafletLoadState) => isActive && setLoadState(state);
-      dispatch(loadLeaflet({ cis, updatedAt, onStateChange }));
+      dispatch(loadLeaflet({ cis, updatedAt, revision, onStateChange }));
     }
     return () => {
       isActive = false;
     };
-  }, [dispatch, cis, updatedAt, attemptCount]);
+  }, [dispatch, cis, updatedAt, revision, attemptCount]);
 
   const retryLoad = useCallback(() => {
     setLoadState(state => ('leaflet' in state ? state : { status: 'loading' }));
@@ -54,6 +40,12 @@ export const useLeaflet = (cis: string) => {
   );
 
   const state: LeafletLoadState =
-    database !== null && updatedAt === null ? { status: 'noLeaflet' } : loadState;
+    database !== null && updatedAt === undefined ? { status: 'noLeaflet' } : loadState;
+  const listing = detail
+    ? {
+        title: detail.summary.title,
+        originalUrl: detail.leaflet?.source_url ?? detail.facts.source_url,
+      }
+    : undefined;
   return { listing, state, retryLoad };
 };

@@ -279,13 +279,30 @@ describe('states', () => {
     await openLeaflet({
       async prepare(device) {
         setServerError(device);
-        await writeCachedLeaflet(device.services.fileStore, {
-          ...leaflet,
-          updatedAt: '2024-01-05',
-        });
+        await writeCachedLeaflet(
+          device.services.fileStore,
+          {
+            ...leaflet,
+            updatedAt: '2024-01-05',
+          },
+          'ffffffff',
+        );
       },
     });
     expect(await screen.findByText(/could not be downloaded.*5 Jan 2024/)).toBeOnTheScreen();
     expect(await findSection('Uses')).toBeOnTheScreen();
+  });
+
+  it('shows the new text of a leaflet that was republished under the same date', async () => {
+    await openLeaflet({
+      async prepare({ api, services }) {
+        await writeCachedLeaflet(services.fileStore, leaflet, 'ffffffff');
+        api.leaflets = [createLeaflet({ uses: '<p>Texte corrigé.</p>' })];
+      },
+    });
+    await findSection('Uses');
+    await waitFor(() => expect(screen.queryByText('Downloading a newer leaflet')).toBeNull());
+    await enterQuery('corrigé');
+    expect(await screen.findByText('corrigé')).toBeOnTheScreen();
   });
 });

@@ -27,8 +27,10 @@ const LeafletPage = ({ cis }: { cis: string }) => {
   const renderContent = () => {
     if ('leaflet' in state) {
       const { status, leaflet } = state;
+      // A refetch can replace the text and keep the date.
+      const readerKey = `${leaflet.updatedAt} ${status === 'current'}`;
       return (
-        <LeafletReader key={leaflet.updatedAt} leaflet={leaflet}>
+        <LeafletReader key={readerKey} leaflet={leaflet}>
           {!isNameInHeader && (
             <AppText isFrench variant="label" style={styles.name}>
               {name}
