@@ -65,17 +65,21 @@ const checkSearch = (
   const matches = [...nameMatches, ...substanceMatches];
   const cisList = matches.map(({ cis }) => cis);
   const firstName = matches[0]?.name ?? '';
-  const meets = <Value>(expectation: Value | undefined, isMet: (value: Value) => boolean) =>
-    expectation === undefined || isMet(expectation);
+  const meetsExpectation = <Value>(
+    expectation: Value | undefined,
+    isMet: (value: Value) => boolean,
+  ) => expectation === undefined || isMet(expectation);
   return {
     label: `search: ${testCase.query}`,
     isPassed:
-      meets(testCase.expectedFirstCis, cis => cisList[0] === cis) &&
-      meets(testCase.expectedFirstNamePattern, pattern => new RegExp(pattern).test(firstName)) &&
-      meets(testCase.includedCis, cis => cisList.includes(cis)) &&
-      meets(testCase.excludedCis, cis => !cisList.includes(cis)) &&
-      meets(testCase.expectedCount, count => matches.length === count) &&
-      meets(testCase.expectedSuggestion, text => suggestion === text),
+      meetsExpectation(testCase.expectedFirstCis, cis => cisList[0] === cis) &&
+      meetsExpectation(testCase.expectedFirstNamePattern, pattern =>
+        new RegExp(pattern).test(firstName),
+      ) &&
+      meetsExpectation(testCase.includedCis, cis => cisList.includes(cis)) &&
+      meetsExpectation(testCase.excludedCis, cis => !cisList.includes(cis)) &&
+      meetsExpectation(testCase.expectedCount, count => matches.length === count) &&
+      meetsExpectation(testCase.expectedSuggestion, text => suggestion === text),
     actual: { firstName, cisList, suggestion },
   };
 };

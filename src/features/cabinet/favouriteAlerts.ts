@@ -67,7 +67,7 @@ export const acknowledgeAlerts = (database: Database, cis: string) =>
   setKnownAlerts({ cis, alertIds: listAlertIds(database, cis) });
 
 /** Runs after an update, so that an alert that is lifted and later returns is announced again. */
-export const forgetLiftedAlerts =
+export const pruneKnownAlerts =
   (database: Database): AppThunk =>
   (dispatch, getState) => {
     for (const { cis, knownAlertIds } of selectFavourites(getState())) {

@@ -40,7 +40,7 @@ export const catalogSlice = createSlice({
     setCatalogUpdate(state, action: PayloadAction<CatalogUpdate>) {
       state.update = action.payload;
     },
-    /** Forgets the result of the last update, and leaves a running one alone. */
+    /** Clears the result of the last update. Has no effect while an update runs. */
     dismissUpdateResult(state) {
       if (!isUpdateRunning(state.update)) {
         state.update = initialState.update;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { type CatalogMeta, fetchCatalogMeta, getCatalogDownloadUrl } from '../api/catalogApi';
-import { forgetLiftedAlerts } from '../cabinet/favouriteAlerts';
+import { pruneKnownAlerts } from '../cabinet/favouriteAlerts';
 import type { AppThunk } from '../store/store';
 import {
   assertReadableFormat,
@@ -36,13 +36,13 @@ const installCatalog =
   async (dispatch, getState, { services, apiClient, catalogConnection }) => {
     const { fileStore } = services;
     const fileName = getCatalogFileName(meta);
-    const deleteLeftovers = () =>
+    const deleteStaleFiles = () =>
       deleteUnusedFiles(fileStore, selectCatalog(getState()).installed?.fileName);
     const reportProgress = (percent: number) =>
       dispatch(setCatalogUpdate({ status: 'downloading', percent }));
 
     reportProgress(0);
-    await deleteLeftovers();
+    await deleteStaleFiles();
     try {
       const temporaryFileName = await runUpdateStep('download', () =>
         downloadTemporaryFile(fileStore, {
@@ -65,9 +65,9 @@ const installCatalog =
         throw error;
       }
       catalogConnection.swapDatabase(database);
-      dispatch(forgetLiftedAlerts(database));
+      dispatch(pruneKnownAlerts(database));
     } finally {
-      await deleteLeftovers();
+      await deleteStaleFiles();
     }
   };
 
@@ -116,7 +116,7 @@ export const updateCatalogIfDue = (): AppThunk<Promise<void>> => async (dispatch
   }
 };
 
-/** Also deletes what an interrupted update left. */
+/** Also deletes the files of an interrupted update. */
 const openInstalledCatalog =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { services, catalogConnection }) => {

@@ -20,7 +20,7 @@ export const removeHistoryEntry =
     return { entry, olderEntryCount };
   };
 
-/** Also deletes damaged copies and cached leaflets. Rejects when a trace of a visit may remain. */
+/** Also deletes damaged copies and cached leaflets. Rejects if a deletion or the write fails. */
 export const clearHistory =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { persistence }) => {

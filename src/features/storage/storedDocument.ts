@@ -90,7 +90,7 @@ export const openDocument = <Value>(
   };
 };
 
-/** Returns the format of a list in which one invalid item does not cost the others. */
+/** Returns the format of a list whose recovery drops only the invalid items. */
 export const createListFormat = <Item>(
   name: string,
   itemSchema: z.ZodMiniType<Item>,
