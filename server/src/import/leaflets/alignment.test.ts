@@ -82,6 +82,7 @@ describe('labels and doses stacked in one row', () => {
     ['fewer doses than labels', buildRow('Bébé|Enfant|Adulte', '5 mg||10 mg')],
     ['a blank beside a label that is no caption', buildRow('Bébé|Enfant|Adulte', '|5 mg|10 mg')],
     ['one dose lowered to a label', buildRow('Bébé|Enfant|Adulte', '||10 mg')],
+    ['a line that may be a label or wrapped text', buildRow('Cure|courte', '2|1', '3|4')],
     ['alternative doses', buildRow('1 g|ou|0,4 g', 'Un jour|Cinq jours')],
     [
       'doses that may not be pairs',

@@ -122,6 +122,12 @@ describe('tables', () => {
     ).toBe(wrapRows('<tr><th>a</th><th>b</th></tr><tr><td>c</td><td>d</td></tr>'));
   });
 
+  it('finds no header in a table whose rows are all in thead', () => {
+    expect(convertBlocks('<table><thead><tr><td>a<td>b<tr><td>c<td>d</table>')).not.toContain(
+      '<th',
+    );
+  });
+
   it('builds a list inside a cell', () => {
     expect(
       convertBlocks(`<table><tr><td><p>a</p><td>${buildBullet('b')}${buildBullet('c')}</table>`),

@@ -106,19 +106,19 @@ const readTable = (table: SourceElement, context: Context): Block[] => {
   const tableContext = { ...context, format: PLAIN_FORMAT };
   const children = getVisibleChildren(table);
   const captions = children.filter(child => child.tagName === 'caption');
-  const rows = children
-    .filter(child => /^t(head|body|foot)$/.test(child.tagName))
-    .flatMap(rowGroup =>
-      getVisibleChildren(rowGroup).map(row =>
-        getVisibleChildren(row).map((cell): TableCell => ({
-          blocks: readBlocks([cell], enterElement(row, tableContext)),
-          isHeader: cell.tagName === 'th' || rowGroup.tagName === 'thead',
-          isShaded: isShaded(cell),
-          colspan: readCellSpan(cell, 'colspan'),
-          rowspan: readCellSpan(cell, 'rowspan'),
-        })),
-      ),
-    );
+  const rowGroups = children.filter(child => /^t(head|body|foot)$/.test(child.tagName));
+  const rows = rowGroups.flatMap(rowGroup =>
+    getVisibleChildren(rowGroup).map(row =>
+      getVisibleChildren(row).map((cell): TableCell => ({
+        blocks: readBlocks([cell], enterElement(row, tableContext)),
+        // Authors also mark every row as a repeating header, which leaves only a `thead`.
+        isHeader: cell.tagName === 'th' || (rowGroup.tagName === 'thead' && rowGroups.length > 1),
+        isShaded: isShaded(cell),
+        colspan: readCellSpan(cell, 'colspan'),
+        rowspan: readCellSpan(cell, 'rowspan'),
+      })),
+    ),
+  );
   const hasContent = rows.flat().some(cell => cell.blocks.length > 0);
   const captionBlocks = readBlocks(captions, tableContext);
   return hasContent ? [...captionBlocks, { kind: 'table', rows }] : captionBlocks;

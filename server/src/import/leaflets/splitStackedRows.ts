@@ -20,7 +20,7 @@ const MAX_VALUE_LENGTH = 40;
 const MAX_QUOTED_LENGTH = 60;
 
 const CONTINUATION_PATTERN = /^(?:[(+*]|(?:soit|ou|et|puis)(?!\p{L})|par )/iu;
-const OPEN_END_PATTERN = /\([^)]*$|(?:^|\s)(?:soit|ou|et|puis|de|à|\+)$/iu;
+const OPEN_END_PATTERN = /(?:^|\s)(?:soit|ou|et|puis|de|à|\+)$/iu;
 /** A quantity, or a dash for "none". "5. Fixez…" is a step number. */
 const VALUE_PATTERN = /^(?:[•·] )?(?:[<>≤≥] ?)?(?!\d+[.)] |\d+ - \p{L})\d|^[-–—]+$/u;
 const BARE_VALUE_PATTERN = /^(?:\P{L}|à )+\S*$/u;
@@ -38,20 +38,28 @@ const getFirstLines = (entries: Entry[]): Paragraph[] =>
 
 const groupEntries = (lines: Paragraph[]): Entry[] => {
   const entries: Entry[] = [];
+  let isOpen = false;
+  let parenthesisDepth = 0;
   for (const line of lines) {
+    const { text } = line;
     const lastEntry = entries.at(-1);
-    const lastText = lastEntry?.map(({ text }) => text).join(' ') ?? '';
-    // A lower-case line continues a sentence, unless a blank line or a colon precedes it.
-    const isWrapped = /^\p{Ll}/u.test(line.text) && !line.isAfterBlankLine && !/:$/.test(lastText);
-    const isContinued = CONTINUATION_PATTERN.test(line.text) || OPEN_END_PATTERN.test(lastText);
-    if (lastEntry && (isContinued || (isWrapped && !line.generatedMarker))) {
+    if (lastEntry && (isOpen || CONTINUATION_PATTERN.test(text))) {
       lastEntry.push(line);
     } else {
       entries.push([line]);
     }
+    parenthesisDepth = Math.max(
+      0,
+      parenthesisDepth + text.split('(').length - text.split(')').length,
+    );
+    isOpen = parenthesisDepth > 0 || OPEN_END_PATTERN.test(text);
   }
   return entries;
 };
+
+/** A lower-case line may be a label, or the end of the one above, wrapped by its author. */
+const mayBeWrapped = (line: Paragraph): boolean =>
+  /^\p{Ll}/u.test(line.text) && !line.isAfterBlankLine && !line.generatedMarker;
 
 const readStackedCell = (cell: TableCell): StackedCell => {
   const paragraphs = cell.blocks.filter(block => block.kind === 'paragraph');
@@ -100,7 +108,7 @@ const hasPairingEvidence = (cells: StackedCell[]): boolean => {
   return (
     valueCells.length === cells.length ||
     valueLines.some(line => line.isAfterBlankLine) ||
-    valueLines.every(line => BARE_VALUE_PATTERN.test(line.text))
+    valueLines.every(line => isShortLine(line) && BARE_VALUE_PATTERN.test(line.text))
   );
 };
 
@@ -115,7 +123,8 @@ const pairEntries = (cells: StackedCell[]): Entry[][] | undefined => {
     hasCaptionRow && hasLeadingBlank ? [[], ...entries] : entries,
   );
   const hasEqualCounts = columns.every(column => column.length === columns[0]?.length);
-  return hasEqualCounts && hasPairingEvidence(cells) ? columns : undefined;
+  const isAmbiguous = cells.some(cell => getFirstLines(cell.entries).slice(1).some(mayBeWrapped));
+  return hasEqualCounts && !isAmbiguous && hasPairingEvidence(cells) ? columns : undefined;
 };
 
 const rejectRow = (cells: StackedCell[]): never => {
@@ -167,11 +176,12 @@ export const splitStackedRows = (rows: TableCell[][]): TableCell[][] => {
   const rowGroups = rows.map(splitRow);
   return rowGroups.flatMap((group, rowIndex) =>
     group.map(row =>
-      row.map(cell => {
-        // A cell that was not split spans every row that replaces the ones it spanned.
-        const spannedRows = rowGroups.slice(rowIndex, rowIndex + cell.rowspan).flat();
-        return rows[rowIndex]?.includes(cell) ? { ...cell, rowspan: spannedRows.length } : cell;
-      }),
+      // A cell that was not split spans every row that replaces the ones it spanned.
+      row.map(cell =>
+        rows[rowIndex]?.includes(cell)
+          ? { ...cell, rowspan: rowGroups.slice(rowIndex, rowIndex + cell.rowspan).flat().length }
+          : cell,
+      ),
     ),
   );
 };
