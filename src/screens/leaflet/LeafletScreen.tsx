@@ -56,7 +56,7 @@ const LeafletPage = ({ cis }: { cis: string }) => {
   return (
     <Screen>
       <ScreenHeader title={title} onBack={useBackAction()}>
-        {'leaflet' in state && <TextSizeControl />}
+        {('leaflet' in state || state.status === 'loading') && <TextSizeControl />}
       </ScreenHeader>
       {renderContent()}
     </Screen>

@@ -26,6 +26,7 @@ export const SECTION_HEADER_HEIGHT = 64;
 // At 320 points wide, "Conservation" fits on a line up to these font sizes.
 const MAXIMUM_FONT_SIZE_WITH_ICON = 22;
 const MAXIMUM_FONT_SIZE = 29;
+const MAXIMUM_CAPTION_SCALE = 1.5;
 
 const SECTION_ICONS: Record<DocumentSectionKey, IconGlyph> = {
   introduction: Info,
@@ -61,7 +62,11 @@ export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) 
       {hasIcon && <IconTile icon={SECTION_ICONS[sectionKey]} />}
       <View style={styles.titles}>
         {numberLabel !== undefined && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAXIMUM_CAPTION_SCALE}
+          >
             {numberLabel}
           </AppText>
         )}
@@ -75,7 +80,12 @@ export const SectionHeader = ({ sectionKey, hitCount, isOpen, onPress }: Props) 
       </View>
       {hitCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors.searchHit }]}>
-          <AppText variant="small" font="bold" color="onSearchHit" maxFontSizeMultiplier={1.5}>
+          <AppText
+            variant="small"
+            font="bold"
+            color="onSearchHit"
+            maxFontSizeMultiplier={MAXIMUM_CAPTION_SCALE}
+          >
             {hitCount}
           </AppText>
         </View>
