@@ -130,6 +130,6 @@ export const writeCatalog = (database: SqliteWriter, rows: CatalogRows): void =>
     insertRows(database, tableName, tableRows);
   }
   writeSearchIndex(database, sortedRows);
-  // VACUUM rewrites the index pages without the leftovers of page splits, which compress badly.
+  // VACUUM rewrites the index pages without the stale bytes of page splits, which compress badly.
   database.run('COMMIT; VACUUM');
 };

@@ -22,7 +22,7 @@ import { buildMedicationRows, toNullableSqlBoolean } from './buildMedicationRows
 import { groupBy } from './groupBy.ts';
 import { listDatasets } from './listDatasets.ts';
 
-export type CatalogInput = {
+type CatalogInput = {
   /** Records of listed medications only: see `dropUnlistedRecords`. */
   sources: SourceRecords;
   leafletRows: LeafletRow[];

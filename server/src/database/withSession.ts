@@ -34,7 +34,7 @@ export const withSession = async <Result>(
   try {
     return await useSession({ database, client });
   } catch (error) {
-    // Reports a lost connection as such, whichever query met it.
+    // Reports a lost connection as such, whichever query failed on it.
     await client.query('ROLLBACK').catch(throwConnectionError);
     throw error;
   } finally {

@@ -35,7 +35,7 @@ describe('against a server', () => {
     await expect(setUpFetcher(server.baseUrl)()).rejects.toThrow('HTTP status 404');
   });
 
-  it('gives up on a response that never ends', async () => {
+  it('times out on a response that never ends', async () => {
     const server = await startServer();
     server.injectFault('download page', response => response.write('<'));
     const fetchPage = setUpFetcher(server.baseUrl, { timeoutMs: 50 });

@@ -15,7 +15,7 @@ export type FetcherOptions = {
   onProgress: (message: string) => void;
 };
 
-export type FetchRequest<Result> = {
+type FetchRequest<Result> = {
   url: string;
   maxBytes: number;
   /** Throws an `InputError` to refuse the body, which is then requested again. */

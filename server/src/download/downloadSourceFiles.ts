@@ -23,7 +23,7 @@ export type SourceFileOptions = {
 const getDateInFrance = (): string =>
   new Date().toLocaleDateString('sv-SE', { timeZone: 'Europe/Paris' });
 
-/** A damaged local file counts as empty, so that any well-formed response replaces it. */
+/** A malformed local file counts as empty, so that any well-formed response replaces it. */
 const countLocalRows = (file: RemoteFile, bytes: Buffer): number => {
   try {
     return file.countRows(bytes, file.relativePath);

@@ -147,7 +147,7 @@ describe('source files', () => {
     });
   });
 
-  it('replaces a damaged local file', async () => {
+  it('replaces a malformed local file', async () => {
     const { download, outputDirectory, readOutput, readRemote } = await setUpDownload();
     await download();
     writeFileSync(path.join(outputDirectory, fileName), '<html>');

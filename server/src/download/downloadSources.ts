@@ -17,7 +17,7 @@ export type DownloadOptions = FetcherOptions &
     shouldSkipLeaflets?: boolean;
   };
 
-export type DownloadResult = { sourceFiles: DownloadReport; leaflets?: DownloadReport };
+type DownloadResult = { sourceFiles: DownloadReport; leaflets?: DownloadReport };
 
 /** Brings `outputDirectory` up to date, in the layout that the import reads. */
 export const downloadSources = async (options: DownloadOptions): Promise<DownloadResult> => {

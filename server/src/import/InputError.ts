@@ -1,4 +1,4 @@
-export type InputLocation = { filePath: string; lineNumber?: number };
+type InputLocation = { filePath: string; lineNumber?: number };
 
 /** A fault in an input file that the maintainer can fix. Commands print it without a stack trace. */
 export class InputError extends Error {

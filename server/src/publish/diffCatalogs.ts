@@ -1,9 +1,6 @@
 import type { CatalogRows, MedicationRow } from '../../contract/catalogRows.ts';
 
-export type ComparedRows = Pick<
-  CatalogRows,
-  'medication' | 'avoid_entry' | 'shortage' | 'safety_notice'
->;
+type ComparedRows = Pick<CatalogRows, 'medication' | 'avoid_entry' | 'shortage' | 'safety_notice'>;
 
 export type Change = { cis: string; name: string; detail?: string };
 

@@ -78,9 +78,9 @@ describe('faulty source files', () => {
       'misencoded',
       source => source.editFile(MEDICATIONS_FILE, text => text.replace(/[^ -~\s]/g, 'Ã©')),
     ],
-  ])('names a file that is %s and keeps the published version', async (_fault, damageSource) => {
+  ])('names a file that is %s and keeps the published version', async (_fault, corruptSource) => {
     const source = await publishSource();
-    damageSource(source);
+    corruptSource(source);
     await expect(runImport(source)).rejects.toThrow(source.resolvePath(MEDICATIONS_FILE));
     expect(await database.selectVersionNumbers()).toEqual([1]);
   });

@@ -18,7 +18,7 @@ export type PublishOptions = {
 
 /**
  * Runs `publish` in one transaction, after any other import or rollback has ended. PostgreSQL
- * releases the lock and discards the changes if the process dies.
+ * releases the lock and discards the changes if the process is killed.
  */
 export const withPublishLock = <Result>(
   { databaseUrl, isDryRun, onProgress }: PublishOptions,

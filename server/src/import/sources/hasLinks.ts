@@ -12,6 +12,6 @@ export const parseHasLinkRow = ([hasCode = '', url = '']: string[]): HasLink | s
     : { hasCode: parseRequiredText('HAS code', hasCode), url };
 };
 
-/** A few opinions have several pages, and the first that is listed wins. */
+/** Keeps the first URL of a HAS code that has several. */
 export const indexHasLinks = (links: HasLink[]): Map<string, string> =>
   new Map(links.toReversed().map(({ hasCode, url }) => [hasCode, url]));

@@ -11,7 +11,7 @@ const manifestSchema = z.record(
 );
 
 /** The publisher's update date of each file, keyed by its path inside the source directory. */
-export type Manifest = z.infer<typeof manifestSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 
 export const getManifestPath = (sourceDirectory: string): string =>
   path.join(sourceDirectory, 'manifest.json');

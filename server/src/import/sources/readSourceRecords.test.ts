@@ -36,10 +36,10 @@ describe.each([
     ['not UTF-8', utf8File, bytes => Buffer.from(`${bytes}`, 'latin1'), /:\d: wrong encoding/],
     ['not Windows-1252', windows1252File, decodeLatin1, /:1: wrong encoding/],
     ['UTF-16', windows1252File, bytes => Buffer.from(decodeLatin1(bytes), 'utf16le'), /encoding/],
-  ])('is refused when it is %s', async (_name, fileName, damage, cause) => {
+  ])('is refused when it is %s', async (_name, fileName, corruptBytes, cause) => {
     const sample = copySampleSources(format);
     const filePath = sample.resolvePath(fileName);
-    writeFileSync(filePath, damage(readFileSync(filePath)));
+    writeFileSync(filePath, corruptBytes(readFileSync(filePath)));
     const result = readSourceRecords(sample);
     await expect(result).rejects.toThrow(filePath);
     await expect(result).rejects.toThrow(cause);
