@@ -9,7 +9,7 @@ import { renderHtml } from './renderHtml.ts';
 import { splitSections } from './splitSections.ts';
 
 /** Increment when the same bytes convert differently, so that the import converts them again. */
-export const LEAFLET_CONVERTER_VERSION = 4;
+export const LEAFLET_CONVERTER_VERSION = 5;
 
 export const MAX_LEAFLET_BYTES = 5 * 1024 * 1024;
 
