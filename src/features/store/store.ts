@@ -49,8 +49,9 @@ export const saveUserData =
     }
   };
 
-// Walking 500 history entries on each action would slow development builds. Immer freezes them.
-const DEVELOPMENT_CHECK_OPTIONS = { ignoredPaths: ['history'], warnAfter: 128 };
+// Walking 500 history entries on each action would slow development builds. The other state is
+// small, so the checks' wall-clock warning would measure only the machine's load.
+const DEVELOPMENT_CHECK_OPTIONS = { ignoredPaths: ['history'], warnAfter: Infinity };
 
 export const createAppStore = (
   services: AppServices,
