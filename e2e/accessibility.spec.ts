@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/fixtures';
-import { SAMPLE_TITLES, SCENES } from './support/scenes';
+import { SAMPLE_TITLES } from './support/medicationTitles';
+import { SCENES } from './support/scenes';
 
 const listSeriousFaults = async (page: Page) => {
   const { violations } = await new AxeBuilder({ page }).analyze();

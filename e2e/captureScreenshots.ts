@@ -2,13 +2,15 @@ import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../dev/serverCommands';
 import { test } from './support/fixtures';
-import { REAL_TITLES, SAMPLE_TITLES, SCENES } from './support/scenes';
+import { REAL_TITLES, SAMPLE_TITLES } from './support/medicationTitles';
+import { SCENES } from './support/scenes';
 
 const ANIMATION_SETTLE_MS = 700;
 
 const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   tablet: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
+  'tablet-portrait': { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
 };
 
 // SOURCE_DIRECTORY selects real source files instead of the sample data.

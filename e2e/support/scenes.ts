@@ -1,71 +1,19 @@
 import { expect } from '@playwright/test';
 
-import type { AppDriver } from './createAppDriver';
-
-/** The title of a medication in each state. */
-export const SAMPLE_TITLES = {
-  gradeA: 'CALMOREX 1000 mg',
-  sameSubstance: 'RHUMAVIL',
-  withLeaflet: 'ALLERZINE',
-  toAvoid: 'TUSSIVAL',
-  range: 'ARTHRAVIS',
-  earlierGrade: 'SEDAVIL',
-  generic: 'PARACÉTAMOL ORSANE',
-  valueWithoutGrade: 'DREPAXIS',
-  withdrawn: 'HEPATORA',
-  longName: 'LÉVODOPA',
-  manyBoxes: 'THYRONEL',
-};
-
-export const REAL_TITLES: Titles = {
-  gradeA: 'DOLIPRANE 1000 mg',
-  sameSubstance: 'DAFALGAN CODEINE',
-  withLeaflet: 'CETIRIZINE BIOGARAN 10 mg',
-  toAvoid: 'TOPLEXIL',
-  range: 'OZEMPIC 0,5 mg',
-  earlierGrade: 'VALIUM 10 mg/2 ml',
-  generic: 'IBUPROFENE BIOGARAN 400 mg',
-  valueWithoutGrade: 'ADAKVEO',
-  withdrawn: 'OCALIVA',
-  longName: 'INFANRIX hexa',
-  manyBoxes: 'ZOLGENSMA',
-};
-
-type Titles = typeof SAMPLE_TITLES;
-type Scene = (app: AppDriver, titles: Titles) => Promise<unknown>;
-
-const startThen =
-  (scene: Scene): Scene =>
-  async (app, titles) => {
-    await app.start();
-    await scene(app, titles);
-  };
-
-const waitForText = (app: AppDriver, text: string | RegExp) =>
-  expect(app.getText(text).first()).toBeVisible();
-
-const openScanner = (app: AppDriver) => app.pressButton(app.t('home:scan'));
-const openSettings = (app: AppDriver) => app.pressButton(app.t('home:settings'));
-
-const openLeaflet = async (app: AppDriver, title: string) => {
-  await app.openMedication(title);
-  await app.pressButton(app.t('medication:readLeaflet'));
-};
-
-const searchLeaflet = async (app: AppDriver, title: string, query: string) => {
-  await openLeaflet(app, title);
-  await app.page.getByRole('searchbox', { name: app.t('leaflet:search.label') }).fill(query);
-};
-
-/** Opens and stars four medications, then restarts on Home. */
-const fillCabinet = async (app: AppDriver, titles: Titles) => {
-  for (const title of [titles.sameSubstance, titles.withLeaflet, titles.toAvoid, titles.gradeA]) {
-    await app.openMedication(title);
-    await app.pressButton(app.t('favourites:add'));
-    await app.launch();
-    await expect(app.getButton(app.t('home:scan'))).toBeVisible();
-  }
-};
+import { SAMPLE_TITLES } from './medicationTitles';
+import {
+  editStoredDocument,
+  fillCabinet,
+  openLeaflet,
+  openScanner,
+  openSettings,
+  type Scene,
+  searchLeaflet,
+  showUnlistedFavourite,
+  starMedication,
+  startThen,
+  waitForText,
+} from './sceneSteps';
 
 const createScanScene = (elementString: string): Scene =>
   startThen(async app => {
@@ -111,8 +59,24 @@ export const SCENES: Record<string, Scene> = {
   },
   'home-empty': app => app.start(),
   home: startThen(fillCabinet),
+  'home-new-alert': startThen(async (app, titles) => {
+    await starMedication(app, titles.toAvoid);
+    await editStoredDocument(app, 'favourites', /(?<="knownAlertIds":)\[.*?\]/, '[]');
+    await waitForText(app, app.t('favourites:newAlert.open'));
+  }),
+  'home-outdated': startThen(async app => {
+    await app.setOffline(true);
+    await editStoredDocument(app, 'catalog', /(?<="checkedAt":")\d{4}/, '2025');
+    await waitForText(app, app.t('catalog:outdated.title'));
+  }),
+  'home-damaged-data': startThen(async (app, titles) => {
+    await starMedication(app, titles.gradeA);
+    await editStoredDocument(app, 'favourites', /\]$/, '');
+    await waitForText(app, app.t('settings:damaged.title'));
+  }),
   'search-prompt': startThen(app => app.search('')),
   'search-results': startThen(app => app.search('paracétamol')),
+  'search-substance': startThen(app => app.search('paracétamol 1000')),
   'search-suggestion': startThen(app => app.search('amoxiciline')),
   scanner: startThen(openScanner),
   'scanner-not-found': createScanScene('^FNC10103400930000007'),
@@ -127,6 +91,22 @@ export const SCENES: Record<string, Scene> = {
     await app.pressButton(app.t('scanner:entry.submit'));
   }),
   ...Object.fromEntries(medicationScenes),
+  'medication-official-text': startThen(async (app, titles) => {
+    await app.openMedication(titles.gradeA);
+    await app.pressButton(app.t('medication:rating.officialText'));
+  }),
+  'medication-scrolled': startThen(async (app, titles) => {
+    await app.openMedication(titles.manyBoxes);
+    await app
+      .getText(app.t('medication:boxes.title'))
+      .first()
+      .evaluate(title => title.scrollIntoView({ block: 'center' }));
+  }),
+  'medication-unlisted': startThen(async (app, titles) => {
+    await showUnlistedFavourite(app, titles);
+    await app.getText(app.t('noLongerListed')).click();
+    await waitForText(app, app.t('medication:unlisted.message'));
+  }),
   'glossary-sheet': startThen(async (app, titles) => {
     await app.openMedication(titles.gradeA);
     await app.pressButton(app.t('medication:rating.term'));
@@ -136,6 +116,7 @@ export const SCENES: Record<string, Scene> = {
   'leaflet-search': startThen((app, titles) =>
     searchLeaflet(app, titles.withLeaflet, 'somnolence'),
   ),
+  'leaflet-table': startThen((app, titles) => searchLeaflet(app, titles.gradeA, 'Intervalle')),
   'leaflet-no-hit': startThen((app, titles) => searchLeaflet(app, titles.withLeaflet, 'xylophone')),
   'leaflet-text-size': startThen(async (app, titles) => {
     await searchLeaflet(app, titles.withLeaflet, '');
@@ -166,6 +147,14 @@ export const SCENES: Record<string, Scene> = {
     await app.openTab('HistoryTab');
     await app.pressButton(app.t('history:clear.open'));
   }),
+  'history-undo': startThen(async (app, titles) => {
+    await starMedication(app, titles.withLeaflet);
+    await starMedication(app, titles.gradeA);
+    await app.openTab('HistoryTab');
+    await app.swipeRowAway(titles.gradeA);
+    await waitForText(app, app.t('history:removed'));
+  }),
+  'favourites-unlisted': startThen(showUnlistedFavourite),
   'favourites-empty': startThen(app => app.openTab('FavouritesTab')),
   favourites: startThen(async (app, titles) => {
     await fillCabinet(app, titles);
@@ -181,4 +170,11 @@ export const SCENES: Record<string, Scene> = {
   glossary: createSettingsPageScene('Glossary'),
   sources: createSettingsPageScene('Sources'),
   about: createSettingsPageScene('About'),
+  recovery: startThen(async app => {
+    await app.search('');
+    // The search normalises its query while it renders.
+    await app.page.evaluate('String.prototype.normalize = undefined');
+    await app.search('é');
+    await waitForText(app, app.t('crash.title'));
+  }),
 };
