@@ -56,6 +56,14 @@ for (const { format, sampleDirectory, evaluationFile, allerzineValue } of FORMAT
   );
 }
 
+test('reports no update in Settings before the user requests one', async ({ app }) => {
+  await app.start();
+  await app.pressButton('Settings');
+  await expect(app.getButton('Update now')).toBeVisible();
+
+  await expect(app.getText('The database has been updated.')).toHaveCount(0);
+});
+
 test('installs the catalog when the connection returns', async ({ app }) => {
   await app.launch({ isOffline: true });
   await app.acceptDisclaimer();

@@ -12,6 +12,7 @@ import { BottomActionBar } from '../../shared/ui/BottomActionBar';
 import { PageScrollView } from '../../shared/ui/PageScrollView';
 import { Screen } from '../../shared/ui/Screen';
 import { ScreenHeader } from '../../shared/ui/ScreenHeader';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { CatalogInstallCard } from '../../widgets/catalog/CatalogInstallCard';
 import { FavouriteButton } from '../../widgets/favourites/FavouriteButton';
 import { MessageScreen } from '../../widgets/layout/MessageScreen';
@@ -34,6 +35,7 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
   const { isRatingBelowViewport, scrollViewRef, scrollViewProps, onRatingLayout, scrollToRating } =
     useRatingPosition();
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
+  const isLargeText = useIsLargeText();
 
   if (database === null) {
     return (
@@ -48,7 +50,8 @@ export const MedicationScreen = ({ route }: ScreenProps<'Medication'>) => {
 
   const favouriteButton = <FavouriteButton cis={cis} />;
   const { title } = detail.summary;
-  const isNameInHeader = isNameScrolledOut && title.length <= MAX_HEADER_NAME_LENGTH;
+  const isNameInHeader =
+    isNameScrolledOut && !isLargeText && title.length <= MAX_HEADER_NAME_LENGTH;
   return (
     <Screen>
       {goBack && (

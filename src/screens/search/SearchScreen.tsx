@@ -24,6 +24,8 @@ export const SearchScreen = () => {
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_QUERY_LENGTH}
+          // The field shares its row with Back, and must still show a whole name.
+          maxFontSizeMultiplier={1.5}
           autoFocus
           style={styles.field}
         />

@@ -20,7 +20,6 @@ type Props = {
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconGlyph;
-  isDisabled?: boolean;
   /** Shows a spinner instead of the icon. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,7 +30,7 @@ export const Button = ({
   onPress,
   variant = 'primary',
   icon,
-  isDisabled,
+
   isBusy,
   style,
 }: Props) => {
@@ -40,7 +39,7 @@ export const Button = ({
   return (
     <Touchable
       onPress={() => onPress()}
-      disabled={isDisabled}
+
       aria-busy={isBusy}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >

@@ -1,5 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { type ReactNode, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -23,11 +23,9 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'children'> & {
   value: string;
   onChangeText(text: string): void;
   style?: StyleProp<ViewStyle>;
-  /** Controls after the clear button. */
-  children?: ReactNode;
 };
 
-export const TextField = ({ icon, label, style, children, ...inputProps }: TextFieldProps) => {
+export const TextField = ({ icon, label, style, ...inputProps }: TextFieldProps) => {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const inputRef = useRef<TextInput>(null);
@@ -65,7 +63,6 @@ export const TextField = ({ icon, label, style, children, ...inputProps }: TextF
           onPress={clearText}
         />
       )}
-      {children}
     </FieldFrame>
   );
 };

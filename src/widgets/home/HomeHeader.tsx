@@ -46,7 +46,8 @@ export const HomeHeader = ({ isSearchEnabled }: Props) => {
           role="heading"
           variant="display"
           color="onHeader"
-          maxFontSizeMultiplier={1.5}
+          // At the largest text sizes, the header would push the Scan button off the screen.
+          maxFontSizeMultiplier={1.15}
           style={styles.question}
         >
           {t('question')}
@@ -57,7 +58,7 @@ export const HomeHeader = ({ isSearchEnabled }: Props) => {
           onPress={() => openRoute({ name: 'Search' })}
         >
           <FieldFrame icon={Search}>
-            <AppText color="textSecondary" style={styles.placeholder}>
+            <AppText color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.placeholder}>
               {t('search:placeholder')}
             </AppText>
           </FieldFrame>

@@ -5,10 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { MEDICAL_BENEFIT_TERM_ID } from '../../../server/contract/catalogRows';
 import { useRatingLabel } from '../../features/rating/useRatingLabel';
 import { metrics } from '../../shared/theme/metrics';
+import { textVariants } from '../../shared/theme/typography';
 import { AppText } from '../../shared/ui/AppText';
 import { GradeBadge, type GradeRange } from '../../shared/ui/GradeBadge';
+import { MediaRow } from '../../shared/ui/MediaRow';
 import { Touchable } from '../../shared/ui/Touchable';
 import { GlossarySheet } from '../glossary/GlossarySheet';
+
+const TERM_PADDING = (metrics.touchTarget - textVariants.small.lineHeight) / 2;
 
 type Props = { range: GradeRange | null };
 
@@ -18,8 +22,7 @@ export const RatingHeader = ({ range }: Props) => {
   const label = useRatingLabel(range);
 
   return (
-    <View style={styles.header}>
-      <GradeBadge range={range} size="large" />
+    <MediaRow leading={<GradeBadge range={range} size="large" />} style={styles.header}>
       <View style={styles.labels}>
         <Touchable
           accessibilityHint={t('rating.termHint')}
@@ -35,15 +38,15 @@ export const RatingHeader = ({ range }: Props) => {
         </AppText>
       </View>
       <GlossarySheet termId={termId} onClose={() => setTermId(null)} />
-    </View>
+    </MediaRow>
   );
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
+  header: { gap: 16 },
   // The term's touch target is taller than its text, so the column overlaps the card's padding.
-  labels: { flexGrow: 1, maxWidth: '100%', marginTop: -14 },
-  term: { minHeight: metrics.touchTarget, justifyContent: 'center' },
+  labels: { marginTop: -TERM_PADDING },
+  term: { paddingVertical: TERM_PADDING },
   termText: { textDecorationLine: 'underline' },
-  label: { marginTop: -12, pointerEvents: 'none' },
+  label: { marginTop: 2 - TERM_PADDING, pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Database from 'lucide-react-native/icons/database';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isUpdateRunning, selectCatalog } from '../../features/catalog/catalogSlice';
@@ -23,12 +24,19 @@ export const CatalogUpdateCard = () => {
   const dispatch = useAppDispatch();
   const { installed, update } = useAppSelector(selectCatalog);
   const isRunning = isUpdateRunning(update);
+  // The success of a background check is no answer to the user.
+  const [isRequested, setIsRequested] = useState(false);
+
+  const requestUpdate = () => {
+    setIsRequested(true);
+    dispatch(updateCatalog());
+  };
 
   const describeResult = () => {
     switch (update.status) {
       case 'upToDate':
       case 'updated':
-        return t(update.status);
+        return isRequested ? t(update.status) : undefined;
       case 'failed': {
         const cause = t(`failure.${update.failure}`);
         return installed ? `${t('refreshFailed')} ${cause}` : cause;
@@ -60,7 +68,7 @@ export const CatalogUpdateCard = () => {
         icon={RefreshCw}
         label={t(isRunning ? 'updating' : 'updateNow')}
         isBusy={isRunning}
-        onPress={() => dispatch(updateCatalog())}
+        onPress={requestUpdate}
       />
       {update.status === 'downloading' && (
         <>
