@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import {
   createAvoidEntryRow,
@@ -139,13 +139,21 @@ it('keeps the name of a medication that has left the catalog', async () => {
   expect(listHeadings()).toEqual(['CALMOREX 500\u00a0mg', 'No longer listed']);
 });
 
-it('repeats the name in the header once it has scrolled out of view', async () => {
-  await renderMedication({});
-  const [name] = listHeadings();
-  fireEvent.scroll(screen.getByTestId('medication-detail'), {
-    nativeEvent: { contentOffset: { y: 300 } },
+describe('after the name has scrolled out of view', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: initialWindow })));
+
+  it.each([
+    [1, 2],
+    [2, 1],
+  ])('at font scale %i, has the name %i time(s)', async (fontScale, expectedCount) => {
+    Dimensions.set({ window: { ...initialWindow, fontScale } });
+    await renderMedication({});
+    fireEvent.scroll(screen.getByTestId('medication-detail'), {
+      nativeEvent: { contentOffset: { y: 300 } },
+    });
+    expect(screen.getAllByRole('heading', { name: /^CALMOREX/ })).toHaveLength(expectedCount);
   });
-  expect(listHeadings().slice(0, 2)).toEqual([name, name]);
 });
 
 it('lets the user unstar a medication that has left the catalog', async () => {
