@@ -14,12 +14,12 @@ const FavouritesStack = () => <TabStack tabName="FavouritesTab" />;
 
 const renderTabBar = ({ state, navigation }: BottomTabBarProps) => {
   const activeTabName = state.routeNames[state.index] as TabName;
-  const activeStackKey = state.routes[state.index]?.state?.key;
+  const activeStack = state.routes[state.index]?.state;
 
   // A press on the active tab returns to its first screen.
   const selectTab = (tabName: TabName) =>
-    tabName === activeTabName && activeStackKey !== undefined
-      ? navigation.dispatch({ ...StackActions.popToTop(), target: activeStackKey })
+    tabName === activeTabName && activeStack && activeStack.routes.length > 1
+      ? navigation.dispatch({ ...StackActions.popToTop(), target: activeStack.key })
       : navigation.navigate(tabName);
 
   return <TabBar activeTabName={activeTabName} onSelect={selectTab} />;
