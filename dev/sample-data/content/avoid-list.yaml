@@ -5,6 +5,7 @@ rules:
   - substance: oxomémazine
     routes: [orale]
     cis: [90000004]
+    fallbackCis: [90000004]
     reasonFr: Ce sirop contre la toux peut provoquer une forte somnolence. (Exemple fictif.)
     reasonEn: This cough syrup can cause heavy drowsiness. (Invented sample.)
     year: 2026
