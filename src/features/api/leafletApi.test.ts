@@ -1,9 +1,9 @@
-import { sampleLeaflets } from '../../../dev/fake-api/sampleContent';
 import { createTestDevice } from '../../../test/createTestDevice';
+import { createLeaflet } from '../../../test/createTestLeaflet';
 import { createApiClient } from './apiClient';
 import { fetchLeaflet } from './leafletApi';
 
-const [leaflet] = sampleLeaflets;
+const leaflet = createLeaflet();
 
 const fetchServedLeaflet = async (servedLeaflet, cis) => {
   const { api } = await createTestDevice({ leaflets: [servedLeaflet] });
@@ -26,7 +26,7 @@ describe('fetchLeaflet', () => {
   });
 
   it('rejects the leaflet of another medication', async () => {
-    const servedLeaflet = { ...leaflet, toJSON: () => sampleLeaflets[1] };
+    const servedLeaflet = { ...leaflet, toJSON: () => ({ ...leaflet, cis: '90000002' }) };
 
     await expect(fetchServedLeaflet(servedLeaflet, leaflet.cis)).rejects.toThrow(
       'received CIS 90000002',
