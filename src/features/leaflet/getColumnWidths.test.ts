@@ -1,4 +1,4 @@
-import { getColumnWidths, getPinnedWidth, sumWidths } from './getColumnWidths';
+import { getColumnWidths, getPinnedWidth, getSnapOffsets, sumWidths } from './getColumnWidths';
 import { parseBlocks } from './parseBlocks';
 
 const AVAILABLE_WIDTH = 300;
@@ -43,4 +43,20 @@ it('does not pin a first column that would hide part of another', () => {
 it('does not pin a first column that shares a cell with the second', () => {
   const table = createTable('<th colspan="2"></th><th></th>');
   expect(getPinnedWidth(table, [120, 150, 150], AVAILABLE_WIDTH)).toBe(0);
+});
+
+describe('getSnapOffsets', () => {
+  const columnWidths = [100, 120, 130, 140];
+
+  it('starts a column at the edge of the pinned one, until the last column is whole', () => {
+    expect(getSnapOffsets(columnWidths, { pinnedWidth: 100, availableWidth: 300 })).toEqual([
+      0, 120, 250,
+    ]);
+  });
+
+  it('starts a column at the table’s edge when none is pinned', () => {
+    expect(getSnapOffsets(columnWidths, { pinnedWidth: 0, availableWidth: 300 })).toEqual([
+      0, 100, 220,
+    ]);
+  });
 });

@@ -111,3 +111,24 @@ export const getPinnedWidth = (
   const leavesEnoughWidth = firstWidth + Math.max(firstWidth, ...otherWidths) <= availableWidth;
   return isSeparable && leavesEnoughWidth ? firstWidth : 0;
 };
+
+/**
+ * Returns the scroll offsets at which a column starts at the leading edge, up to the first that
+ * shows the last column whole. At any other offset, "1500 mg" could be cut to "500 mg".
+ */
+export const getSnapOffsets = (
+  columnWidths: number[],
+  { pinnedWidth, availableWidth }: { pinnedWidth: number; availableWidth: number },
+): number[] => {
+  const overflowWidth = sumWidths(columnWidths) - availableWidth;
+  const offsets = [];
+  let offset = 0;
+  for (const columnWidth of columnWidths.slice(pinnedWidth > 0 ? 1 : 0)) {
+    offsets.push(offset);
+    if (offset >= overflowWidth) {
+      break;
+    }
+    offset += columnWidth;
+  }
+  return offsets;
+};

@@ -13,6 +13,7 @@ import {
   CELL_PADDING,
   getColumnWidths,
   getPinnedWidth,
+  getSnapOffsets,
   sumWidths,
 } from '../../features/leaflet/getColumnWidths';
 import {
@@ -60,6 +61,14 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
   );
   const isScrollable = sumWidths(columnWidths) > viewportWidth + 1;
   const pinnedWidth = isScrollable ? getPinnedWidth(table, columnWidths, viewportWidth) : 0;
+  const snapOffsets = useMemo(
+    () =>
+      isScrollable
+        ? getSnapOffsets(columnWidths, { pinnedWidth, availableWidth: viewportWidth })
+        : [0],
+    [isScrollable, columnWidths, pinnedWidth, viewportWidth],
+  );
+  const lastSnapOffset = Math.max(...snapOffsets);
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.x));
@@ -72,16 +81,14 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
       async revealHit(locator) {
         const frame = await measureView(locator, gridRef.current);
         if (frame) {
-          const x = Math.max(
-            0,
-            frame.x + frame.width + CELL_PADDING + BORDER_WIDTH - viewportWidth,
-          );
+          const minimumOffset = frame.x + frame.width - viewportWidth;
+          const x = snapOffsets.find(offset => offset >= minimumOffset) ?? lastSnapOffset;
           scrollOnNextFrame(scrollViewRef, { x, animated: false });
         }
         await readerContext.revealHit(locator);
       },
     }),
-    [readerContext, fontSize, viewportWidth, scrollViewRef],
+    [readerContext, fontSize, viewportWidth, snapOffsets, lastSnapOffset, scrollViewRef],
   );
 
   // A cell that spans rows is drawn as one slice per row, with no border between its slices. Rows
@@ -107,7 +114,7 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
         style={[
           styles.cell,
           { width: cellWidth, borderColor: colors.tableBorder },
-          columnIndex + columnSpan < table.columnCount && styles.rightBorder,
+          columnIndex + columnSpan < table.columnCount ? styles.rightBorder : styles.lastCell,
           isFirstSlice && rowIndex > 0 && styles.topBorder,
           { backgroundColor: cell.isHeader ? colors.surfaceMuted : colors.surface },
           isPinned && [styles.pinned, { boxShadow: `3px 0 0 ${colors.shadow}` }, pinnedStyle],
@@ -129,13 +136,20 @@ export const LeafletTable = ({ table, width, renderBlocks }: Props) => {
           bounces={false}
           ref={scrollViewRef}
           horizontal
+          snapToOffsets={snapOffsets}
+          decelerationRate="fast"
           scrollEnabled={isScrollable}
           tabIndex={isScrollable ? 0 : undefined}
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
         >
           <ReaderContext value={tableContext}>
-            <View ref={gridRef} role="table" collapsable={false}>
+            <View
+              ref={gridRef}
+              role="table"
+              collapsable={false}
+              style={{ minWidth: lastSnapOffset + viewportWidth }}
+            >
               {table.rows.map((cells, rowIndex) => (
                 <View key={rowIndex} role="row" style={styles.row}>
                   {cells.map(cell => renderCell(cell, rowIndex))}
@@ -154,6 +168,7 @@ const styles = StyleSheet.create({
   frame: { alignSelf: 'stretch', overflow: 'hidden', borderWidth: BORDER_WIDTH, borderRadius: 12 },
   row: { flexDirection: 'row' },
   cell: { padding: CELL_PADDING },
+  lastCell: { flexGrow: 1 },
   pinned: { zIndex: 1 },
   rightBorder: { borderRightWidth: BORDER_WIDTH },
   topBorder: { borderTopWidth: BORDER_WIDTH },
